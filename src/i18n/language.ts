@@ -17,3 +17,8 @@ export function findLanguage(languageTag: string): Language | null {
 export function selectSystemLanguage(localeTags: readonly string[]): Language {
   return localeTags.map(findLanguage).find((language) => language !== null) ?? "en";
 }
+
+/** Returns the app language of an i18next instance, whose `language` is typed as any string. */
+export function getAppLanguage(i18n: { language: string }): Language {
+  return selectSystemLanguage([i18n.language]);
+}
