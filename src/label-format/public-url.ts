@@ -1,4 +1,4 @@
-import punycode from "punycode.js";
+import { toASCII } from "punycode.js";
 
 /** An `https` URL on a public host name, rebuilt from validated parts. */
 export interface PublicUrl {
@@ -74,7 +74,7 @@ function parseHost(rawHost: string): string | null {
     // Full-width and enclosed forms fold to ASCII here, as they would in the system's resolver.
     host = host.normalize("NFKC").toLowerCase();
     if (!INTERNATIONAL_HOST_PATTERN.test(host)) return null;
-    host = punycode.toASCII(host);
+    host = toASCII(host);
   }
   host = host.replace(/\.$/, "");
   return HOST_PATTERN.test(host) && !LOCAL_HOST_PATTERN.test(host) ? host : null;
