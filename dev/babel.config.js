@@ -1,0 +1,3 @@
+const { createBabelConfig } = require("../config/create-babel-config");
+
+module.exports = (api) => createBabelConfig(api, __dirname);

@@ -1,0 +1,9 @@
+const path = require("node:path");
+const { createMetroConfig } = require("../config/create-metro-config");
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = ["src", "assets", "node_modules"].map((directory) =>
+  path.resolve(__dirname, "..", directory),
+);
+
+module.exports = config;
