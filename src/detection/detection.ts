@@ -3,9 +3,7 @@ import { DEFAULT_QR_WIDTH_MM, type DecodedCode } from "@/label-format/decoded-co
 import { parsePayload } from "@/label-format/payload";
 import type { BoundingBox, CodeObservation, FrameResult } from "./detector";
 import { getDistanceBand, type DistanceBand } from "./distance-band";
-
-/** Assumed across the frame's longer side when the camera reports no focal length. */
-const DEFAULT_FIELD_OF_VIEW_DEGREES = 66;
+import { getDefaultFocalLengthPx } from "./field-of-view";
 
 /** A code's position relative to the user. */
 export interface Detection {
@@ -24,11 +22,6 @@ export interface Detection {
   rawPayload: string | null;
   /** Null while `rawPayload` is null, and for a payload that is not accessible. */
   code: DecodedCode | null;
-}
-
-export function getDefaultFocalLengthPx(width: number, height: number): number {
-  const halfAngle = (DEFAULT_FIELD_OF_VIEW_DEGREES / 2) * (Math.PI / 180);
-  return Math.max(width, height) / 2 / Math.tan(halfAngle);
 }
 
 function createDetection(observation: CodeObservation, frame: FrameResult): Detection {
