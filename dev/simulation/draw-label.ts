@@ -2,12 +2,11 @@ import type { BoundingBox, LumaFrame } from "@/detection/detector";
 import type { Label } from "@/label-format/label";
 import {
   DOT_COUNT,
-  getDistanceToRing,
   getRingPoint,
+  isRingInk,
   LABEL_HALF_WIDTH,
   QR_HALF_WIDTH,
   RING_CENTER_HALF_WIDTH,
-  RING_THICKNESS,
   type LabelPoint,
 } from "@/label-format/marker-geometry";
 import { blurPatch, getBlurRadiusPx } from "./blur";
@@ -26,7 +25,7 @@ function isInk({ modules, linkPattern }: Label, { u, v }: LabelPoint): boolean {
     const row = Math.floor((v + QR_HALF_WIDTH) * modules.length);
     return modules[row][Math.floor((u + QR_HALF_WIDTH) * modules.length)];
   }
-  return linkPattern !== null && getDistanceToRing(linkPattern, u, v) < RING_THICKNESS / 2;
+  return linkPattern !== null && isRingInk(linkPattern, u, v);
 }
 
 /** Whole-pixel bounds of the label plus `padding`, cut to the frame. */

@@ -42,20 +42,28 @@ export function hasLink(linkPattern: number, linkIndex: number): boolean {
   return ((linkPattern >> linkIndex) & 1) === 1;
 }
 
-/** Distance from a point to the ring's printed centre line; ink is within half of `RING_THICKNESS`. */
-export function getDistanceToRing(linkPattern: number, u: number, v: number): number {
-  const isHorizontalSide = Math.abs(v) >= Math.abs(u);
-  const normal = isHorizontalSide ? v : u;
-  const sideIndex = isHorizontalSide ? 1 + Math.sign(v) : 2 - Math.sign(u);
-  const along = Math.sign(normal) * (isHorizontalSide ? -u : v);
+/** `along` runs clockwise from the middle of the side, and `outward` from the label's centre. */
+function isSideInk(
+  linkPattern: number,
+  sideIndex: number,
+  along: number,
+  outward: number,
+): boolean {
+  const across = outward - RING_CENTER_HALF_WIDTH;
+  if (Math.abs(across) >= RING_THICKNESS / 2) return false;
   const position = (along + RING_CENTER_HALF_WIDTH) / DOT_PITCH;
-  const linkOnSide = Math.max(0, Math.min(DOTS_PER_SIDE - 1, Math.floor(position)));
+  const isBetweenCorners = position > 0 && position < DOTS_PER_SIDE;
+  const linkIndex = sideIndex * DOTS_PER_SIDE + Math.floor(position);
+  if (isBetweenCorners && hasLink(linkPattern, linkIndex)) return true;
   const nearestDot = Math.max(0, Math.min(DOTS_PER_SIDE, Math.round(position)));
-  const isOnDash =
-    position > 0 &&
-    position < DOTS_PER_SIDE &&
-    hasLink(linkPattern, sideIndex * DOTS_PER_SIDE + linkOnSide);
-  const alongDistance = isOnDash ? 0 : (position - nearestDot) * DOT_PITCH;
-  const acrossDistance = Math.abs(normal) - RING_CENTER_HALF_WIDTH;
-  return Math.sqrt(alongDistance * alongDistance + acrossDistance * acrossDistance);
+  return ((position - nearestDot) * DOT_PITCH) ** 2 + across ** 2 < (RING_THICKNESS / 2) ** 2;
+}
+
+export function isRingInk(linkPattern: number, u: number, v: number): boolean {
+  return (
+    isSideInk(linkPattern, 0, u, -v) ||
+    isSideInk(linkPattern, 1, v, u) ||
+    isSideInk(linkPattern, 2, -u, v) ||
+    isSideInk(linkPattern, 3, -v, -u)
+  );
 }
