@@ -1,0 +1,166 @@
+import {
+  type AllergenMeaning,
+  getBucketKey,
+  type Term,
+  type TermIndex,
+  type TermMeaning,
+} from "./term-index";
+import type { PunctuationKind, Token } from "./tokenize";
+
+export type PhraseKind = TermMeaning["kind"] | PunctuationKind | "unknown";
+
+/** A term, a punctuation mark, or an unknown word or part of a word. */
+export interface Phrase {
+  kind: PhraseKind;
+  /** Empty unless `kind` is `allergen`. */
+  meanings: readonly AllergenMeaning[];
+  /** Source offsets of the whole words that the phrase touches. */
+  start: number;
+  end: number;
+}
+
+/** The folded tokens without spaces, so that "soy bean" and "soybean" are the same term. */
+interface JoinedText {
+  characters: string;
+  tokens: readonly Token[];
+  /** The offset in `characters` of each token, followed by the total length. */
+  offsets: number[];
+}
+
+interface TermMatch {
+  kind: TermMeaning["kind"];
+  meanings: AllergenMeaning[];
+  index: TermIndex;
+  endOffset: number;
+  lastTokenIndex: number;
+  spansLines: boolean;
+}
+
+const NO_MEANINGS: readonly AllergenMeaning[] = [];
+/** Suffixes that may follow a whole-word term without a space, as in "eifrei". */
+const ATTACHED_FREE_SUFFIXES = ["frei", "vrij", "free"];
+
+function joinTokens(tokens: readonly Token[]): JoinedText {
+  const offsets = [0];
+  for (const token of tokens) offsets.push(offsets[offsets.length - 1] + token.folded.length);
+  return { characters: tokens.map((token) => token.folded).join(""), tokens, offsets };
+}
+
+function isItemBoundary(token: Token | undefined): boolean {
+  return token?.kind !== "word" || /^\d/.test(token.folded);
+}
+
+/** Returns where a whole-word `term` ends, or null if its last word continues. */
+function findWordEnd(
+  text: JoinedText,
+  term: Term,
+  index: TermIndex,
+  termEnd: number,
+  wordEnd: number,
+): number | null {
+  if (termEnd === wordEnd || term.hasOpenEnd) return termEnd;
+  const { kind } = term.meaning;
+  if (kind !== "allergen" && kind !== "lookalike" && kind !== "substance") return null;
+  const remainder = text.characters.slice(termEnd, Math.min(wordEnd, termEnd + 4));
+  if (remainder === index.pluralSuffix) return wordEnd;
+  return ATTACHED_FREE_SUFFIXES.includes(remainder) ? termEnd : null;
+}
+
+/** Applies the word-boundary rules to a `term` whose characters occur at `offset`. */
+function matchTerm(
+  text: JoinedText,
+  term: Term,
+  index: TermIndex,
+  offset: number,
+  tokenIndex: number,
+): TermMatch | null {
+  const { tokens, offsets } = text;
+  const termEnd = offset + term.text.length;
+  let lastTokenIndex = tokenIndex;
+  let spansLines = false;
+  while (offsets[lastTokenIndex + 1] < termEnd) {
+    lastTokenIndex += 1;
+    spansLines ||= tokens[lastTokenIndex].kind === "lineBreak";
+  }
+  if (lastTokenIndex > tokenIndex && offset > offsets[tokenIndex]) return null;
+  const { meaning } = term;
+  if (spansLines && meaning.kind !== "allergen") return null;
+  const endOffset = findWordEnd(text, term, index, termEnd, offsets[lastTokenIndex + 1]);
+  if (endOffset === null) return null;
+  const neighbours = [tokens[tokenIndex - 1], tokens[lastTokenIndex + 1]];
+  if (term.isWholeItem && !neighbours.every(isItemBoundary)) return null;
+  const meanings = meaning.kind === "allergen" ? [meaning] : [];
+  return { kind: meaning.kind, meanings, index, endOffset, lastTokenIndex, spansLines };
+}
+
+/** The longer match wins, then the earlier language. One term can name several allergens. */
+function selectMatch(current: TermMatch | null, candidate: TermMatch | null): TermMatch | null {
+  if (!current || !candidate) return current ?? candidate;
+  if (candidate.endOffset > current.endOffset) return candidate;
+  if (candidate.endOffset === current.endOffset && candidate.index === current.index) {
+    current.meanings.push(...candidate.meanings);
+  }
+  return current;
+}
+
+function findLongestMatch(
+  text: JoinedText,
+  indexes: readonly TermIndex[],
+  offset: number,
+  tokenIndex: number,
+): TermMatch | null {
+  const { characters } = text;
+  const key = getBucketKey(characters, offset);
+  const isWordStart = offset === text.offsets[tokenIndex];
+  let longest: TermMatch | null = null;
+
+  function searchBucket(bucket: readonly Term[] | undefined, index: TermIndex): void {
+    if (!bucket) return;
+    for (const term of bucket) {
+      if (!characters.startsWith(term.text, offset)) continue;
+      longest = selectMatch(longest, matchTerm(text, term, index, offset, tokenIndex));
+    }
+  }
+
+  for (const index of indexes) {
+    if (isWordStart) {
+      searchBucket(index.wordTerms.get(key), index);
+      searchBucket(index.wordTerms.get(characters.charCodeAt(offset)), index);
+    }
+    searchBucket(index.stemTerms.get(key), index);
+  }
+  return longest;
+}
+
+/**
+ * Converts `tokens` to phrases. A term inside a longer one is dropped ("milk" in "coconut milk"),
+ * but terms that only overlap are both kept ("almond milk chocolate").
+ */
+export function matchPhrases(tokens: readonly Token[], indexes: readonly TermIndex[]): Phrase[] {
+  const text = joinTokens(tokens);
+  const phrases: Phrase[] = [];
+  let coveredOffset = 0;
+
+  tokens.forEach(({ kind, start, end }, tokenIndex) => {
+    const tokenOffset = text.offsets[tokenIndex];
+    if (kind !== "word") {
+      if (tokenOffset >= coveredOffset) phrases.push({ kind, meanings: NO_MEANINGS, start, end });
+      return;
+    }
+    let isInUnknownPart = false;
+    for (let offset = tokenOffset; offset < text.offsets[tokenIndex + 1]; offset += 1) {
+      const match = findLongestMatch(text, indexes, offset, tokenIndex);
+      if (match && match.endOffset > coveredOffset) {
+        const matchEnd = tokens[match.lastTokenIndex].end;
+        phrases.push({ kind: match.kind, meanings: match.meanings, start, end: matchEnd });
+        // The lines may be separate list items, so "almond" above "milk" must not hide the milk.
+        coveredOffset = match.spansLines ? text.offsets[tokenIndex + 1] : match.endOffset;
+        isInUnknownPart = false;
+      } else if (offset >= coveredOffset && !isInUnknownPart) {
+        phrases.push({ kind: "unknown", meanings: NO_MEANINGS, start, end });
+        isInUnknownPart = true;
+      }
+    }
+  });
+  return phrases;
+}
