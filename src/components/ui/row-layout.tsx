@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useIsLargeText } from "@/styles/use-large-text";
+import { AppText } from "./app-text";
+import { Decoration } from "./decoration";
+
+/** A control wraps below a label that would get less width than this. */
+const MIN_LABEL_WIDTH = 120;
+
+interface RowLayoutProps {
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Hides the text from screen readers, for a row whose trailing control has the same label. */
+  isTextHidden?: boolean;
+}
+
+/** The inside of a card row. It is one column in the large-text layout. */
+export function RowLayout({ label, description, leading, trailing, isTextHidden }: RowLayoutProps) {
+  const isLargeText = useIsLargeText();
+  const TextContainer = isTextHidden ? Decoration : View;
+  return (
+    <View style={isLargeText ? styles.column : styles.row}>
+      {leading}
+      <TextContainer style={isLargeText ? styles.columnText : styles.rowText}>
+        <AppText variant="strong">{label}</AppText>
+        {description ? <AppText tone="secondaryText">{description}</AppText> : null}
+      </TextContainer>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: theme.spacing.md,
+    minHeight: theme.sizes.target + theme.spacing.sm,
+    paddingVertical: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+  },
+  column: { alignItems: "flex-start", gap: theme.spacing.md, padding: theme.spacing.md },
+  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH },
+  columnText: { alignSelf: "stretch" },
+}));

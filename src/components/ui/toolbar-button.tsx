@@ -1,0 +1,47 @@
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useIsLargeText } from "@/styles/use-large-text";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { Control, type ControlProps } from "./control";
+import { Icon } from "./icon";
+
+interface ToolbarButtonProps extends Omit<ControlProps, "accessibilityLabel" | "children"> {
+  label: string;
+  accessibilityLabel?: string;
+  icon: LucideIcon;
+  /** Makes the button a switch. Change `icon` or `label` with it, so that fill is not the only sign. */
+  isOn?: boolean;
+}
+
+/** An icon above its label, sharing a row equally. In the large-text layout it is a pill button. */
+export function ToolbarButton({ label, icon, isOn, ...otherProps }: ToolbarButtonProps) {
+  const isLargeText = useIsLargeText();
+  const switchProps = isOn === undefined ? {} : ({ role: "switch", "aria-checked": isOn } as const);
+  const controlProps = { accessibilityLabel: label, ...switchProps, ...otherProps };
+
+  if (isLargeText) return <Button label={label} {...controlProps} />;
+  return (
+    <Control style={[styles.button, isOn && styles.on]} {...controlProps}>
+      <Icon icon={icon} />
+      <AppText variant="label" isCentered>
+        {label}
+      </AppText>
+    </Control>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    gap: theme.spacing.xs,
+    paddingVertical: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.xs,
+    borderRadius: theme.radius.lg,
+    borderWidth: theme.sizes.controlBorder,
+    borderColor: "transparent",
+  },
+  on: { backgroundColor: theme.colors.pressed, borderColor: theme.colors.controlBorder },
+}));
