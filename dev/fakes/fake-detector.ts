@@ -1,4 +1,4 @@
-import { getDefaultFocalLengthPx } from "@/detection/detection";
+import { getDefaultFocalLengthPx } from "@/detection/field-of-view";
 import type { CodeObservation, Detector, FrameResult } from "@/detection/detector";
 import type { SampleLabel } from "../samples/sample-product";
 
