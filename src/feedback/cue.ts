@@ -2,7 +2,7 @@ import type { Detection } from "@/detection/detection";
 import type { TickCue } from "@/services/services";
 
 /** A code counts as centred within this horizontal offset. */
-const CENTRED_OFFSET = 0.1;
+export const CENTRED_OFFSET = 0.1;
 
 const TICK_INTERVAL_MS = { min: 150, max: 1200, perMetre: 250 } as const;
 

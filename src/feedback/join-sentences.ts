@@ -1,13 +1,13 @@
 import type { Utterance } from "@/services/services";
 
-const SENTENCE_END = /[.!?…:]$/;
+const FINAL_PUNCTUATION = /[.!?…:,]$/;
 
-/** Joins with a full stop where a sentence lacks one, so that the voice pauses between them. */
+/** Joins with a full stop where a part ends without punctuation, so that the voice pauses. */
 export function joinSentences(sentences: readonly string[]): string {
   const lastIndex = sentences.length - 1;
   return sentences
     .map((sentence, index) => {
-      const needsFullStop = index < lastIndex && !SENTENCE_END.test(sentence);
+      const needsFullStop = index < lastIndex && !FINAL_PUNCTUATION.test(sentence);
       return needsFullStop ? `${sentence}.` : sentence;
     })
     .join(" ");

@@ -1,0 +1,145 @@
+import type { DecodedCode } from "@/label-format/decoded-code";
+import type { Scene } from "../guidance/target-selector";
+import { LOSS_TIMEOUT_MS, type Track } from "../guidance/tracks";
+import {
+  startAcquisition,
+  type Acquisition,
+  type AcquisitionDependencies,
+  type ReadyProgress,
+} from "./acquisition";
+
+/** Time after returning from Details in which the same code is not a new scan, in view or not. */
+const DETAILS_HOLD_MS = 30_000;
+
+interface Entry {
+  acquisition: Acquisition;
+  lastSeenMs: number;
+  /** Infinite from opening Details until the camera runs again. */
+  holdUntilMs: number;
+}
+
+/** The product that Open shows. */
+export interface OpenableProduct {
+  acquisition: Acquisition;
+  progress: ReadyProgress;
+}
+
+export interface AcquisitionRegistry {
+  /** Call only while the camera runs: time without it does not end an acquisition. */
+  update(scene: Scene, nowMs: number): void;
+  /** Restarts the loss timeouts when the camera runs again. */
+  resume(nowMs: number): void;
+  /** The acquisition of the last code that was decoded as the target. It outlasts its end. */
+  getLatest(): Acquisition | null;
+  /** Whether `getLatest` is the acquisition of this target. */
+  isLatestFor(targetTrack: Track): boolean;
+  getOpenableProduct(): OpenableProduct | null;
+  findAcquisition(code: DecodedCode): Acquisition | null;
+  /** Continues an acquisition through Details, also one that ended when the phone was lowered. */
+  holdForDetails(acquisition: Acquisition): void;
+  endAll(): void;
+  /** Ends every acquisition and cancels every fetch. */
+  clear(): void;
+}
+
+/** Includes the dates: another pack of the same product may be past its use-by date. */
+function getCodeKey({ contentUrl, packDates }: DecodedCode): string {
+  return `${contentUrl} ${packDates.useBy} ${packDates.bestBefore}`;
+}
+
+export function createAcquisitionRegistry(
+  dependencies: AcquisitionDependencies,
+): AcquisitionRegistry {
+  const entries = new Map<string, Entry>();
+  let latest: Acquisition | null = null;
+  /** Where `latest` was last decoded. The track stays its own while briefly undecoded. */
+  let latestTrackId: number | null = null;
+  /** Keeps Open available while a new acquisition of the same code loads. */
+  let previousProduct: OpenableProduct | null = null;
+
+  function findAcquisition(code: DecodedCode): Acquisition | null {
+    return entries.get(getCodeKey(code))?.acquisition ?? null;
+  }
+
+  function getOpenableProduct(): OpenableProduct | null {
+    if (latest?.progress.state !== "ready") return previousProduct;
+    return { acquisition: latest, progress: latest.progress };
+  }
+
+  /** The latest fetch runs on, since users lower the phone while they wait for it. */
+  function endAcquisition(key: string, { acquisition }: Entry): void {
+    entries.delete(key);
+    if (acquisition !== latest) acquisition.abort();
+  }
+
+  function setLatest(acquisition: Acquisition): void {
+    if (latest && latest !== acquisition) {
+      const isSameCode = getCodeKey(latest.code) === getCodeKey(acquisition.code);
+      previousProduct = isSameCode ? getOpenableProduct() : null;
+      if (findAcquisition(latest.code) !== latest) latest.abort();
+    }
+    latest = acquisition;
+  }
+
+  function acquireCode(code: DecodedCode, lastSeenMs: number): Acquisition {
+    const acquisition = startAcquisition(code, dependencies);
+    entries.set(getCodeKey(code), { acquisition, lastSeenMs, holdUntilMs: -Infinity });
+    return acquisition;
+  }
+
+  function endAll(): void {
+    for (const [key, entry] of entries) endAcquisition(key, entry);
+  }
+
+  return {
+    update({ target, productTracks }, nowMs) {
+      for (const [key, entry] of entries) {
+        const endMs = Math.max(entry.lastSeenMs + LOSS_TIMEOUT_MS, entry.holdUntilMs);
+        if (nowMs >= endMs) endAcquisition(key, entry);
+      }
+      for (const { detection, lastSeenMs } of productTracks) {
+        const entry = detection.code && entries.get(getCodeKey(detection.code));
+        if (entry) entry.lastSeenMs = Math.max(entry.lastSeenMs, lastSeenMs);
+      }
+
+      const code = target?.track.detection.code;
+      const latestEntry = latest && entries.get(getCodeKey(latest.code));
+      if (code) {
+        setLatest(findAcquisition(code) ?? acquireCode(code, target.track.lastSeenMs));
+        latestTrackId = target.track.id;
+      } else if (!latestEntry || nowMs - latestEntry.lastSeenMs >= LOSS_TIMEOUT_MS) {
+        latestTrackId = null;
+      }
+    },
+
+    resume(nowMs) {
+      latestTrackId = null;
+      for (const entry of entries.values()) {
+        entry.lastSeenMs = nowMs;
+        if (entry.holdUntilMs === Infinity) entry.holdUntilMs = nowMs + DETAILS_HOLD_MS;
+      }
+    },
+
+    getLatest: () => latest,
+    isLatestFor: ({ id }) => id === latestTrackId,
+    getOpenableProduct,
+    findAcquisition,
+
+    holdForDetails(opened) {
+      // `latest` is `opened`, or a newer acquisition of the same code that is still loading.
+      const acquisition = latest ?? opened;
+      acquisition.hasOpenedDetails = true;
+      const entry = { acquisition, lastSeenMs: -Infinity, holdUntilMs: Infinity };
+      entries.set(getCodeKey(acquisition.code), entry);
+    },
+
+    endAll,
+
+    clear() {
+      latest?.abort();
+      latest = null;
+      previousProduct = null;
+      endAll();
+    },
+  };
+}

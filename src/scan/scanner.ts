@@ -1,0 +1,223 @@
+import type { i18n as I18n } from "i18next";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Detection } from "@/detection/detection";
+import type { FrameResult } from "@/detection/detector";
+import type { DetailsStore } from "@/details/details-store";
+import type { Announcement } from "@/feedback/announcement";
+import type { Feedback } from "@/feedback/feedback";
+import { joinSentences } from "@/feedback/join-sentences";
+import type { History } from "@/history/history";
+import type { CancelTimer } from "@/services/clock";
+import type { Services, Utterance } from "@/services/services";
+import type { Settings } from "@/settings/settings";
+import { createAcquisitionRegistry } from "./acquisition/acquisition-registry";
+import { createCameraSession, isCameraActive, type CameraSession } from "./camera-session";
+import { createGuidanceLoop } from "./guidance-loop";
+import { createTargetSelector } from "./guidance/target-selector";
+import { createResultPresenter } from "./result-presenter";
+import { formatStatus, isTargetStatus, type ScanStatus } from "./scan-status";
+import type { ScanView } from "./scan-view";
+import { describeCodesInView } from "./speech/codes-in-view";
+import { createStatusLabelLimiter } from "./speech/status-label";
+
+/** Answers to presses replace one another. */
+const REPLY_TOPIC = "scan.reply";
+
+/** Long enough to read three positions on a braille display. */
+const MESSAGE_DURATION_MS = 15_000;
+
+export interface ScanAccessibility {
+  /** The status that the status line's accessibility label states. It can lag `ScanView.status`. */
+  labelStatus: ScanStatus;
+  /** The text of an announcement that nothing else on screen shows. */
+  message: { text: string; severity: "info" | "warning" } | null;
+  /** Increases each time that screen reader focus should move to Open. */
+  openFocusCount: number;
+}
+
+/** The model of the Scan screen. */
+export interface Scanner {
+  view: StoreApi<ScanView>;
+  accessibility: StoreApi<ScanAccessibility>;
+  targetDetection: StoreApi<Detection | null>;
+  cameraSession: CameraSession;
+  handleFrame(frame: FrameResult): void;
+  openDetails(): void;
+  retry(): void;
+  selectNextCode(): void;
+  repeat(): void;
+  describeView(): void;
+  togglePause(): void;
+  toggleTorch(): void;
+  /** Call when the user opens History: the next sighting of any code is then a new scan. */
+  endAcquisitions(): void;
+  /** Runs the model until the returned function is called, which releases all that it holds. */
+  connect(): () => void;
+}
+
+export interface ScannerDependencies extends Pick<
+  Services,
+  "clock" | "camera" | "contentClient" | "display" | "system"
+> {
+  feedback: Feedback;
+  history: Pick<History, "startAcquisition" | "records">;
+  details: Pick<DetailsStore, "showScannedProduct" | "updateScannedProduct">;
+  settings: StoreApi<Settings>;
+  i18n: I18n;
+  navigateToDetails(): void;
+}
+
+export function createScanner(dependencies: ScannerDependencies): Scanner {
+  const { clock, feedback, settings, i18n } = dependencies;
+  const { announcements } = feedback;
+  const cameraSession = createCameraSession(dependencies);
+  const targetSelector = createTargetSelector();
+  const acquisitions = createAcquisitionRegistry({
+    ...dependencies,
+    onProgress(acquisition) {
+      presenter.handleProgress(acquisition);
+      loop.update();
+    },
+  });
+  const parts = { ...dependencies, acquisitions, cameraSession, targetSelector };
+  const presenter = createResultPresenter({
+    ...parts,
+    focusOpenButton: () =>
+      accessibility.setState(({ openFocusCount }) => ({ openFocusCount: openFocusCount + 1 })),
+    showWarning(topic, utterances) {
+      showMessage(utterances, "warning");
+      announce({ topic, delivery: "queue" }, utterances);
+    },
+  });
+  const loop = createGuidanceLoop({ ...parts, onUpdated: handleUpdate });
+  const accessibility = createStore<ScanAccessibility>(() => ({
+    labelStatus: loop.view.getState().status,
+    message: null,
+    openFocusCount: 0,
+  }));
+  const labelLimiter = createStatusLabelLimiter({ announcements, clock, updateLabel });
+  let cancelMessageTimer: CancelTimer | null = null;
+
+  function updateLabel(): void {
+    accessibility.setState({ labelStatus: loop.view.getState().status });
+  }
+
+  function handleUpdate(): void {
+    presenter.update();
+    const camera = cameraSession.store.getState();
+    const isRateLimited =
+      isCameraActive(camera) && dependencies.system.getState().isScreenReaderEnabled;
+    if (!isRateLimited) labelLimiter.cancel();
+    if (accessibility.getState().labelStatus === loop.view.getState().status) return;
+    if (isRateLimited) labelLimiter.requestUpdate();
+    else updateLabel();
+  }
+
+  function announce(options: Pick<Announcement, "topic" | "delivery">, utterances: Utterance[]) {
+    announcements.announce({ ...options, priority: "essential", getUtterances: () => utterances });
+  }
+
+  function createUtterances(sentences: readonly string[]): Utterance[] {
+    return sentences.map((text) => ({ text, language: i18n.language }));
+  }
+
+  function reply(utterances: Utterance[]): void {
+    announce({ topic: REPLY_TOPIC, delivery: "interrupt" }, utterances);
+  }
+
+  function clearMessage(): void {
+    cancelMessageTimer?.();
+    if (accessibility.getState().message) accessibility.setState({ message: null });
+  }
+
+  function showMessage(utterances: readonly Utterance[], severity: "info" | "warning"): void {
+    cancelMessageTimer?.();
+    cancelMessageTimer = clock.setTimer(clearMessage, MESSAGE_DURATION_MS);
+    const text = joinSentences(utterances.map((utterance) => utterance.text));
+    accessibility.setState({ message: { text, severity } });
+  }
+
+  function replyWithMessage(utterances: Utterance[]): void {
+    showMessage(utterances, "info");
+    reply(utterances);
+  }
+
+  /** A screen reader says a control's new label or state itself. */
+  function confirmWithoutScreenReader(text: string): void {
+    if (!dependencies.system.getState().isScreenReaderEnabled) reply(createUtterances([text]));
+  }
+
+  function beginControlUse(): void {
+    presenter.reportControlUse();
+    clearMessage();
+  }
+
+  function repeat(): void {
+    beginControlUse();
+    const { status, hint, isLoading } = loop.view.getState();
+    const sentences = isTargetStatus(status) ? loop.takeGuidanceSentences() : [];
+    if (status.kind !== "codeFound" && status.kind !== "moveBack") {
+      sentences.push(formatStatus(status, i18n).headline);
+    }
+    if (hint) sentences.push(i18n.t(`scan.hint.${hint}`));
+    if (isLoading) sentences.push(i18n.t("scan.loading"));
+    reply([...presenter.takeUtterances(), ...createUtterances(sentences)]);
+  }
+
+  function selectNextCode(): void {
+    beginControlUse();
+    if (targetSelector.selectNextProduct(clock.getElapsedMs())) loop.update();
+    else replyWithMessage(createUtterances([i18n.t("scan.noOtherCode")]));
+  }
+
+  function connect(): () => void {
+    const unsubscribeCamera = cameraSession.store.subscribe(({ isVisible }) => {
+      if (!isVisible) clearMessage();
+      loop.update();
+    });
+    const disconnectCamera = cameraSession.connect();
+    // A continued acquisition would keep its content in the previous language.
+    i18n.on("languageChanged", acquisitions.endAll);
+    return () => {
+      i18n.off("languageChanged", acquisitions.endAll);
+      acquisitions.clear();
+      presenter.reset();
+      disconnectCamera();
+      unsubscribeCamera();
+      clearMessage();
+    };
+  }
+
+  return {
+    view: loop.view,
+    accessibility,
+    targetDetection: loop.targetDetection,
+    cameraSession,
+    handleFrame: loop.handleFrame,
+    openDetails: presenter.openDetails,
+    retry: () => acquisitions.getLatest()?.retry(),
+    selectNextCode,
+    repeat,
+    describeView() {
+      beginControlUse();
+      const { units } = settings.getState();
+      replyWithMessage(
+        describeCodesInView(targetSelector.getScene(), { acquisitions, units, i18n }),
+      );
+    },
+    togglePause() {
+      beginControlUse();
+      const isPaused = !cameraSession.store.getState().isPaused;
+      cameraSession.setPaused(isPaused);
+      confirmWithoutScreenReader(i18n.t(isPaused ? "scan.status.paused" : "scan.status.searching"));
+    },
+    toggleTorch() {
+      beginControlUse();
+      cameraSession.toggleTorch();
+      const { isTorchOn } = cameraSession.store.getState();
+      confirmWithoutScreenReader(i18n.t(isTorchOn ? "scan.torchOn" : "scan.torchOff"));
+    },
+    endAcquisitions: acquisitions.endAll,
+    connect,
+  };
+}
