@@ -38,7 +38,7 @@ interface TermMatch {
 
 const NO_MEANINGS: readonly AllergenMeaning[] = [];
 /** Suffixes that may follow a whole-word term without a space, as in "eifrei". */
-const ATTACHED_FREE_SUFFIXES = ["frei", "vrij", "free"];
+const ATTACHED_FREE_SUFFIXES = new Set(["frei", "vrij", "free"]);
 
 function joinTokens(tokens: readonly Token[]): JoinedText {
   const offsets = [0];
@@ -63,7 +63,7 @@ function findWordEnd(
   if (kind !== "allergen" && kind !== "lookalike" && kind !== "substance") return null;
   const remainder = text.characters.slice(termEnd, Math.min(wordEnd, termEnd + 4));
   if (remainder === index.pluralSuffix) return wordEnd;
-  return ATTACHED_FREE_SUFFIXES.includes(remainder) ? termEnd : null;
+  return ATTACHED_FREE_SUFFIXES.has(remainder) ? termEnd : null;
 }
 
 /** Applies the word-boundary rules to a `term` whose characters occur at `offset`. */
