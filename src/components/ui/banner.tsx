@@ -33,7 +33,7 @@ export function Banner({ severity, text, detail, icon, action }: BannerProps) {
           <AppText
             variant={isWarning ? "strong" : "body"}
             tone={tone}
-            accessibilityLabel={detail ? `${text} ${detail}` : text}
+            accessibilityLabel={detail ? `${text.replace(/\.$/, "")}. ${detail}` : text}
           >
             {text}
           </AppText>

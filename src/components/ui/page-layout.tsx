@@ -54,9 +54,16 @@ export function PageLayout(props: PageLayoutProps) {
 interface ScrollPageProps extends Omit<PageLayoutProps, "renderScrollContainer"> {
   children: ReactNode;
   scrollRef?: Ref<ScrollView>;
+  /** Receives the view that scrolls. A position relative to it is a scroll offset. */
+  scrollContentRef?: Ref<View>;
 }
 
-export function ScrollPage({ children, scrollRef, ...layoutProps }: ScrollPageProps) {
+export function ScrollPage({
+  children,
+  scrollRef,
+  scrollContentRef,
+  ...layoutProps
+}: ScrollPageProps) {
   return (
     <PageLayout
       {...layoutProps}
@@ -66,9 +73,11 @@ export function ScrollPage({ children, scrollRef, ...layoutProps }: ScrollPagePr
           contentContainerStyle={contentContainerStyle}
           keyboardShouldPersistTaps="handled"
         >
-          {header}
-          <View style={styles.content}>{children}</View>
-          {footer}
+          <View ref={scrollContentRef} collapsable={false} style={styles.scrollContent}>
+            {header}
+            <View style={styles.content}>{children}</View>
+            {footer}
+          </View>
         </ScrollView>
       )}
     />
@@ -83,6 +92,7 @@ const styles = StyleSheet.create((theme) => ({
   }),
   fill: { flex: 1 },
   fixedTopBar: { paddingHorizontal: theme.spacing.lg },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: theme.spacing.xl, paddingTop: theme.spacing.sm },
   inlineFooter: { gap: theme.spacing.md, marginTop: theme.spacing.xl },
   fixedFooter: (bottomInset: number) => ({

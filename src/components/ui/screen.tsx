@@ -1,5 +1,5 @@
 import { useRef, type ReactNode, type Ref } from "react";
-import type { ScrollView, Text } from "react-native";
+import type { ScrollView, Text, View } from "react-native";
 import { AppText } from "./app-text";
 import { FocusScope } from "./focus-scope";
 import { ScrollPage } from "./page-layout";
@@ -12,6 +12,7 @@ interface ScreenProps {
   topBarAction?: ReactNode;
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
+  scrollContentRef?: Ref<View>;
   children: ReactNode;
 }
 
