@@ -1,5 +1,6 @@
 // Expo compiles only this file; the hook compiles the TypeScript modules that it imports.
 import "tsx/cjs";
-import { createAppIdentity, parseAppVariant } from "./config/app-identity";
+import { parseAppVariant } from "./config/app-identity";
+import { createAppConfig } from "./config/create-app-config";
 
-export default createAppIdentity(parseAppVariant(process.env.APP_VARIANT));
+export default createAppConfig(parseAppVariant(process.env.APP_VARIANT));
