@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import type { History } from "@/history/history";
 import type { ProductOrigin } from "@/history/pack-date-notices";
-import { hasChanges, mergeChanges } from "@/history/product-changes";
+import { mergeChanges } from "@/history/product-changes";
 import type { ResolvedProduct } from "@/history/product-resolution";
 import { getSavedCode, resolveSavedCopy, type ScanRecord } from "@/history/scan-record";
 import type { DecodedCode } from "@/label-format/decoded-code";
+import type { Clock } from "@/services/clock";
 
 export type DetailsState =
   | { status: "empty" }
@@ -32,24 +34,32 @@ function getShownCode(state: DetailsState): DecodedCode | null {
 }
 
 /** Returns the History entry of `code`. An entry from another host is another product's. */
-export function findEntry(
-  records: ReadonlyMap<string, ScanRecord>,
-  code: DecodedCode,
-): ScanRecord | null {
+function findEntry(records: ReadonlyMap<string, ScanRecord>, code: DecodedCode): ScanRecord | null {
   const record = records.get(code.codeId);
   return record?.host === code.host ? record : null;
 }
 
-export function createDetailsStore({ history }: { history: History }): DetailsStore {
+interface DetailsDependencies {
+  history: History;
+  clock: Clock;
+}
+
+export function createDetailsStore({ history, clock }: DetailsDependencies): DetailsStore {
   const store = createStore<DetailsState>(() => ({ status: "empty" }));
 
-  /** Adds what History has learnt since `resolved` was made: an edited note, or unseen changes. */
+  /** Adds what History has learnt since `resolved` was made: newer content, a note, changes. */
   function addEntryState(resolved: ResolvedProduct): ResolvedProduct {
     const entry = findEntry(history.records.getState().records, resolved.code);
-    const note = entry?.note ?? "";
-    const hasUnseenChanges = entry !== null && hasChanges(entry.unseenChanges);
-    if (!hasUnseenChanges) return note === resolved.note ? resolved : { ...resolved, note };
-    return { ...resolved, note, changes: mergeChanges(resolved.changes, entry.unseenChanges) };
+    if (entry === null) return resolved.note === "" ? resolved : { ...resolved, note: "" };
+    const { contentFetchedAt } = entry;
+    // A time in the future comes from a clock that was wrong, and says nothing about the order.
+    const isEntryNewer =
+      contentFetchedAt > resolved.fetchedAt && new Date(contentFetchedAt) <= clock.getDate();
+    const changes = mergeChanges(resolved.changes, entry.unseenChanges);
+    const isCurrent = entry.note === resolved.note && shallow(changes, resolved.changes);
+    if (isCurrent && !isEntryNewer) return resolved;
+    const newerCopy = isEntryNewer ? resolveSavedCopy(entry, resolved.code) : null;
+    return { ...(newerCopy ?? resolved), note: entry.note, changes };
   }
 
   function showProduct(origin: ProductOrigin, resolved: ResolvedProduct): void {

@@ -5,6 +5,7 @@ import { getPackDateNotices, type PackDateContext } from "@/history/pack-date-no
 import {
   createDetailsOnlyNotice,
   createNotice,
+  getNoteNotices,
   type ProductNotice,
 } from "@/history/product-notice";
 import type { ResolvedProduct } from "@/history/product-resolution";
@@ -30,7 +31,7 @@ function formatFallbackLanguage(language: string, i18n: I18n): string {
 
 /** Returns every sentence that accompanies the product's name, in speaking order. */
 export function getProductNotices(
-  { code, product, changes, conflictingHost, note, savedCopyFetchedAt }: ResolvedProduct,
+  { code, product, changes, conflictingHost, note, isSavedCopy, fetchedAt }: ResolvedProduct,
   context: NoticeContext,
 ): ProductNotice[] {
   const { i18n, allergenAlerts } = context;
@@ -43,11 +44,10 @@ export function getProductNotices(
     const text = i18n.t("details.otherHost", { host: code.host, savedHost: conflictingHost });
     notices.push(createNotice("other_host", "warning", text));
   }
-  if (note !== "")
-    notices.push(createNotice("note", "info", i18n.t("details.note.text", { note })));
-  if (savedCopyFetchedAt !== null) {
+  notices.push(...getNoteNotices(note, i18n));
+  if (isSavedCopy) {
     // Every rescan is announced from the saved copy while its fetch runs, so this is not spoken.
-    const date = formatDate(new Date(savedCopyFetchedAt), i18n.language);
+    const date = formatDate(new Date(fetchedAt), i18n.language);
     notices.push(createDetailsOnlyNotice("saved_copy", i18n.t("details.savedCopy", { date })));
   }
   if (product.language !== i18n.language) {

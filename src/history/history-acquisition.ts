@@ -63,7 +63,8 @@ export async function startHistoryAcquisition(
     const unsavedProduct: ResolvedProduct = {
       code,
       product,
-      savedCopyFetchedAt: null,
+      fetchedAt,
+      isSavedCopy: false,
       note: "",
       changes: NO_CHANGES,
       conflictingHost: null,
@@ -75,8 +76,7 @@ export async function startHistoryAcquisition(
     return { ...unsavedProduct, note: record.note, changes: getUnseenChanges(record, product) };
   }
 
-  function saveOpenedProduct({ product, savedCopyFetchedAt }: ResolvedProduct): void {
-    const fetchedAt = savedCopyFetchedAt ?? scannedAt;
+  function saveOpenedProduct({ product, fetchedAt }: ResolvedProduct): void {
     enqueueSave(fetchedContent ?? { product, contentUrl: code.contentUrl, fetchedAt });
   }
 

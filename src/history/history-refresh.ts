@@ -3,13 +3,14 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { getAppLanguage } from "@/i18n/language";
 import { ContentError, type ContentErrorKind } from "@/product/content-error";
 import type { Services } from "@/services/services";
+import { getContentErrorMessage } from "./content-error-message";
 import type { RecordRepository, RecordUpdate, WriteResult } from "./record-repository";
 import { getUnseenChanges, replaceContent } from "./record-updates";
 import type { ResolvedProduct } from "./product-resolution";
 import { getSavedCode, type ScanRecord } from "./scan-record";
 
 export type RefreshOutcome =
-  | { status: "refreshed"; resolved: ResolvedProduct; isSaved: boolean }
+  | { status: "refreshed"; resolved: ResolvedProduct }
   | { status: "failed"; errorKind: ContentErrorKind };
 
 export type RefreshState = { status: "refreshing" } | RefreshOutcome;
@@ -31,6 +32,11 @@ interface RefreshDependencies extends Pick<Services, "clock" | "contentClient"> 
   saveRecord(codeId: string, update: RecordUpdate): Promise<WriteResult>;
 }
 
+export function formatRefreshState(state: RefreshState, i18n: I18n): string {
+  if (state.status === "failed") return getContentErrorMessage(state.errorKind, i18n);
+  return i18n.t(`history.${state.status}`);
+}
+
 export function createHistoryRefresh(dependencies: RefreshDependencies): HistoryRefresh {
   const { clock, contentClient, i18n, repository, saveRecord } = dependencies;
   const store = createStore<RefreshStates>(() => new Map());
@@ -46,19 +52,20 @@ export function createHistoryRefresh(dependencies: RefreshDependencies): History
     const { signal } = new AbortController();
     const product = await contentClient.fetchProduct({ code, language, signal });
     const fetchedAt = clock.getDate().toISOString();
-    const result = await saveRecord(code.codeId, (current) => {
+    await saveRecord(code.codeId, (current) => {
       if (current?.host !== code.host) return null;
       return replaceContent(current, { product, contentUrl: code.contentUrl, fetchedAt });
     });
     const resolved: ResolvedProduct = {
       code,
       product,
-      savedCopyFetchedAt: null,
+      fetchedAt,
+      isSavedCopy: false,
       note: record.note,
       changes: getUnseenChanges(record, product),
       conflictingHost: null,
     };
-    return { status: "refreshed", resolved, isSaved: result === "written" };
+    return { status: "refreshed", resolved };
   }
 
   async function refreshEntry(codeId: string): Promise<RefreshOutcome | null> {

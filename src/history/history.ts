@@ -26,6 +26,11 @@ export interface StorageFailure {
   codeId: string | null;
 }
 
+/** Whether the failure belongs to a row's own action, and is shown in that row. */
+export function isRowFailure({ kind }: StorageFailure): boolean {
+  return kind === "delete" || kind === "restore";
+}
+
 export interface HistoryStatus {
   /** The deletion that Undo would restore. */
   deletedRecord: ScanRecord | null;

@@ -1,3 +1,5 @@
+import type { i18n as I18n } from "i18next";
+
 export type NoticeKind =
   | "allergen_contains"
   | "allergen_may_contain"
@@ -40,4 +42,8 @@ export function createDetailsOnlyNotice(kind: NoticeKind, text: string): Product
 
 export function isAllergenMatch({ kind }: ProductNotice): boolean {
   return kind === "allergen_contains" || kind === "allergen_may_contain";
+}
+
+export function getNoteNotices(note: string, i18n: I18n): ProductNotice[] {
+  return note === "" ? [] : [createNotice("note", "info", i18n.t("details.note.text", { note }))];
 }

@@ -5,8 +5,10 @@ import type { ProductInfo } from "@/product/product-info";
 export interface ResolvedProduct {
   code: DecodedCode;
   product: ProductInfo;
-  /** ISO time at which a saved copy was fetched; null for content fetched in this acquisition. */
-  savedCopyFetchedAt: string | null;
+  /** ISO time at which `product` was fetched. */
+  fetchedAt: string;
+  /** False for content that this acquisition or a Refresh has just fetched. */
+  isSavedCopy: boolean;
   /** The user's note. Empty when there is none, or when the saved entry is another host's. */
   note: string;
   /** What differs from the saved copy that this content replaces. */

@@ -76,7 +76,8 @@ export function resolveSavedCopy(record: ScanRecord, code: DecodedCode): Resolve
   return {
     code,
     product,
-    savedCopyFetchedAt: record.contentFetchedAt,
+    fetchedAt: record.contentFetchedAt,
+    isSavedCopy: true,
     note: record.note,
     changes: record.unseenChanges,
     conflictingHost: null,

@@ -16,7 +16,7 @@ export const details: typeof english = {
   allergensTitle: "Allergene",
   noAllergenInformation: "Keine Angaben zu Allergenen. Das bedeutet nicht allergenfrei.",
   untitledSection: "Weitere Angaben",
-  unreadableSection: "Dieser Abschnitt ist nicht lesbar. Er steht vielleicht auf der Packung.",
+  unreadableSection: "Dieser Abschnitt war nicht vollständig lesbar. Es können Angaben fehlen.",
   empty: "Kein Produkt geöffnet. Scannen Sie einen Code oder wählen Sie eines im Verlauf.",
   damaged: "Die gespeicherte Kopie ist beschädigt. Aktualisieren lädt sie neu.",
   allergens: {
@@ -50,7 +50,6 @@ export const details: typeof english = {
     edit: "Notiz bearbeiten",
     label: "Notiz",
     hint: "Wird bei jedem Scan mit dem Namen angesagt. Bis zu {{maxLength}} Zeichen.",
-    tooLong: "Zu lang. Kürzen Sie die Notiz auf {{maxLength}} Zeichen.",
     save: "Speichern",
     saved: "Notiz gespeichert",
     removed: "Notiz entfernt",

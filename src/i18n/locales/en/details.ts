@@ -14,7 +14,7 @@ export const details = {
   allergensTitle: "Allergens",
   noAllergenInformation: "No allergen information provided. This does not mean allergen-free.",
   untitledSection: "More information",
-  unreadableSection: "This section could not be read. It may be printed on the pack.",
+  unreadableSection: "This section could not be read in full. Information may be missing.",
   empty: "No product is open. Scan a code, or choose one in History.",
   damaged: "The saved copy is damaged. Refresh to load it again.",
   allergens: {
@@ -48,7 +48,6 @@ export const details = {
     edit: "Edit note",
     label: "Note",
     hint: "Spoken with the name at each scan. Up to {{maxLength}} characters.",
-    tooLong: "Too long. Shorten the note to {{maxLength}} characters.",
     save: "Save",
     saved: "Note saved",
     removed: "Note removed",

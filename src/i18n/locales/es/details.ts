@@ -17,7 +17,7 @@ export const details: typeof english = {
   noAllergenInformation:
     "No hay información sobre alérgenos. Eso no significa que no los contenga.",
   untitledSection: "Más información",
-  unreadableSection: "No se pudo leer esta sección. Puede que esté impresa en el envase.",
+  unreadableSection: "No se pudo leer toda esta sección. Puede faltar información.",
   empty: "No hay ningún producto abierto. Escanea un código o elige uno en el historial.",
   damaged: "La copia guardada está dañada. Actualiza para cargarla de nuevo.",
   allergens: {
@@ -51,7 +51,6 @@ export const details: typeof english = {
     edit: "Editar nota",
     label: "Nota",
     hint: "Se lee con el nombre en cada escaneo. Hasta {{maxLength}} caracteres.",
-    tooLong: "Demasiado larga. Acorta la nota a {{maxLength}} caracteres.",
     save: "Guardar",
     saved: "Nota guardada",
     removed: "Nota eliminada",

@@ -17,7 +17,8 @@ export const details: typeof english = {
   noAllergenInformation:
     "Aucune information fournie sur les allergènes. Cela ne signifie pas sans allergènes.",
   untitledSection: "Autres informations",
-  unreadableSection: "Cette rubrique est illisible. Elle figure peut-être sur l’emballage.",
+  unreadableSection:
+    "Cette rubrique n’a pas pu être lue en entier. Des informations peuvent manquer.",
   empty: "Aucun produit ouvert. Scannez un code ou choisissez-en un dans l’historique.",
   damaged: "La copie enregistrée est endommagée. Actualisez pour la recharger.",
   allergens: {
@@ -54,7 +55,6 @@ export const details: typeof english = {
     edit: "Modifier la note",
     label: "Note",
     hint: "Lue avec le nom à chaque scan. {{maxLength}} caractères au plus.",
-    tooLong: "Trop longue. Raccourcissez la note à {{maxLength}} caractères.",
     save: "Enregistrer",
     saved: "Note enregistrée",
     removed: "Note supprimée",

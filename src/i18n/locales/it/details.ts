@@ -17,7 +17,8 @@ export const details: typeof english = {
   noAllergenInformation:
     "Nessuna informazione fornita sugli allergeni. Non significa che sia privo di allergeni.",
   untitledSection: "Altre informazioni",
-  unreadableSection: "Questa sezione non è leggibile. Potrebbe essere stampata sulla confezione.",
+  unreadableSection:
+    "Questa sezione non è stata letta per intero. Potrebbero mancare informazioni.",
   empty: "Nessun prodotto aperto. Scansiona un codice o scegline uno nella cronologia.",
   damaged: "La copia salvata è danneggiata. Aggiorna per ricaricarla.",
   allergens: {
@@ -51,7 +52,6 @@ export const details: typeof english = {
     edit: "Modifica nota",
     label: "Nota",
     hint: "Viene letta con il nome a ogni scansione. Fino a {{maxLength}} caratteri.",
-    tooLong: "Troppo lunga. Accorcia la nota a {{maxLength}} caratteri.",
     save: "Salva",
     saved: "Nota salvata",
     removed: "Nota rimossa",

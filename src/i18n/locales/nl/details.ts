@@ -16,7 +16,7 @@ export const details: typeof english = {
   allergensTitle: "Allergenen",
   noAllergenInformation: "Geen allergeneninformatie opgegeven. Dat betekent niet allergeenvrij.",
   untitledSection: "Meer informatie",
-  unreadableSection: "Dit onderdeel is niet te lezen. Het staat misschien op de verpakking.",
+  unreadableSection: "Dit onderdeel was niet volledig te lezen. Er kan informatie ontbreken.",
   empty: "Er is geen product geopend. Scan een code of kies er een in Geschiedenis.",
   damaged: "De opgeslagen kopie is beschadigd. Vernieuw om die opnieuw te laden.",
   allergens: {
@@ -50,7 +50,6 @@ export const details: typeof english = {
     edit: "Notitie bewerken",
     label: "Notitie",
     hint: "Wordt bij elke scan met de naam uitgesproken. Maximaal {{maxLength}} tekens.",
-    tooLong: "Te lang. Kort de notitie in tot {{maxLength}} tekens.",
     save: "Opslaan",
     saved: "Notitie opgeslagen",
     removed: "Notitie verwijderd",

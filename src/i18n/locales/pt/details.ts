@@ -16,7 +16,7 @@ export const details: typeof english = {
   allergensTitle: "Alergénios",
   noAllergenInformation: "Sem informação sobre alergénios. Isto não significa que não os contenha.",
   untitledSection: "Mais informações",
-  unreadableSection: "Não foi possível ler esta secção. Pode estar impressa na embalagem.",
+  unreadableSection: "Não foi possível ler toda esta secção. Pode faltar informação.",
   empty: "Nenhum produto aberto. Leia um código ou escolha um no histórico.",
   damaged: "A cópia guardada está danificada. Atualize para a carregar de novo.",
   allergens: {
@@ -50,7 +50,6 @@ export const details: typeof english = {
     edit: "Editar nota",
     label: "Nota",
     hint: "É dita com o nome em cada leitura. Até {{maxLength}} caracteres.",
-    tooLong: "Demasiado longa. Encurte a nota para {{maxLength}} caracteres.",
     save: "Guardar",
     saved: "Nota guardada",
     removed: "Nota removida",

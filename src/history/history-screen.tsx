@@ -1,0 +1,215 @@
+import { useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View, type ListRenderItemInfo, type Text } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ConfirmationDialog } from "@/components/ui/confirmation-dialog";
+import { FocusScope } from "@/components/ui/focus-scope";
+import { PageLayout } from "@/components/ui/page-layout";
+import { TextField } from "@/components/ui/text-field";
+import { navigateBack, TopBar } from "@/components/ui/top-bar";
+import { useElementRefs } from "@/components/ui/use-element-refs";
+import { useMoveFocus } from "@/components/ui/use-move-focus";
+import { EntryRow } from "./entry-row";
+import { isRowFailure } from "./history";
+import { HistoryBanners } from "./history-banners";
+import { useHistory } from "./history-context";
+import { DeletedRow, ListCell } from "./list-cell";
+import { ListPlaceholder } from "./list-placeholder";
+import type { ScanRecord } from "./scan-record";
+import { useHistoryList } from "./use-history-list";
+
+/** In screen heights. The default of 21 would check the allergens of far more rows at opening. */
+const RENDER_WINDOW_SIZE = 5;
+const FOOTER_STYLE = { flexGrow: 1 };
+
+interface HistoryScreenProps {
+  onOpenEntry(codeId: string): void;
+}
+
+export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
+  const { t } = useTranslation();
+  const history = useHistory();
+  const [query, setQuery] = useState("");
+  const [isEditing, setIsEditing] = useState(false);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const list = useHistoryList(query);
+  const failure = useStore(history.status, (status) => status.failure);
+  const hasUnlistedEntries = useStore(
+    history.records,
+    (state) => state.unreadableCodeIds.size > 0 || state.loadStatus === "failed",
+  );
+  const titleRef = useRef<Text>(null);
+  const countRef = useRef<Text>(null);
+  const placeholderRef = useRef<Text>(null);
+  const clearButtonRef = useRef<View>(null);
+  const getRowRef = useElementRefs<string, View>();
+  const moveFocus = useMoveFocus();
+  const { matches, rows, deletedRecord } = list;
+  const hasEntries = list.entryCount > 0;
+
+  const deleteEntry = useCallback(
+    async (codeId: string) => {
+      const index = matches.findIndex((record) => record.codeId === codeId);
+      const neighbours = [matches[index + 1], matches[index - 1]].filter(Boolean);
+      const isDeleted = await history.deleteEntry(codeId);
+      if (isDeleted) moveFocus(...neighbours.map((row) => getRowRef(row.codeId)), placeholderRef);
+      return isDeleted;
+    },
+    [matches, history, moveFocus, getRowRef],
+  );
+
+  async function undoDeletion(codeId: string) {
+    if (await history.undoDeletion()) moveFocus(getRowRef(codeId), titleRef);
+  }
+
+  function cancelClear() {
+    setIsConfirmingClear(false);
+    moveFocus(clearButtonRef);
+  }
+
+  async function clearEntries() {
+    setIsConfirmingClear(false);
+    setQuery("");
+    await history.clearEntries();
+    moveFocus(placeholderRef, titleRef);
+  }
+
+  function clearSearch() {
+    setQuery("");
+    moveFocus(countRef);
+  }
+
+  function renderRow({ item: record, index }: ListRenderItemInfo<ScanRecord>) {
+    const { codeId } = record;
+    const hasFailure = failure?.codeId === codeId && isRowFailure(failure);
+    return (
+      <ListCell
+        isFirst={index === 0}
+        isLast={index === rows.length - 1}
+        failureText={hasFailure ? t(`history.failure.${failure.kind}`) : null}
+      >
+        {record === deletedRecord ? (
+          <DeletedRow productName={record.productName} onUndo={() => void undoDeletion(codeId)} />
+        ) : (
+          <EntryRow
+            record={record}
+            isEditing={isEditing}
+            controlRef={getRowRef(codeId)}
+            onOpen={onOpenEntry}
+            onDelete={deleteEntry}
+          />
+        )}
+      </ListCell>
+    );
+  }
+
+  const listHeader = (
+    <View style={styles.header}>
+      <AppText ref={titleRef} role="heading" variant="title">
+        {t("history.title")}
+      </AppText>
+      <HistoryBanners titleRef={titleRef} />
+      {hasEntries && (
+        <View style={styles.searchArea}>
+          <TextField
+            label={t("history.search")}
+            accessibilityHint={t("history.searchHint")}
+            value={query}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={setQuery}
+            onSubmitEditing={() => moveFocus(countRef, placeholderRef)}
+          />
+          {matches.length > 0 && (
+            <View style={styles.countRow}>
+              <AppText ref={countRef} role="heading" variant="strong" tone="secondaryText">
+                {t("history.count", { count: matches.length })}
+              </AppText>
+              <Button
+                ref={clearButtonRef}
+                variant="plain"
+                label={t("history.clearAll")}
+                onPress={() => setIsConfirmingClear(true)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+  const placeholder = (
+    <View style={styles.placeholder}>
+      <ListPlaceholder
+        list={list}
+        query={query}
+        textRef={placeholderRef}
+        onClearSearch={clearSearch}
+      />
+    </View>
+  );
+  const editButton = (
+    <Button
+      variant="plain"
+      label={t(isEditing ? "history.done" : "history.edit")}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+  const clearMessages = [t("history.clearMessage")];
+  if (hasUnlistedEntries) clearMessages.push(t("history.clearIncludesUnreadable"));
+
+  return (
+    <FocusScope initialFocusRef={titleRef}>
+      <PageLayout
+        topBar={<TopBar action={hasEntries && editButton} />}
+        onAccessibilityEscape={navigateBack}
+        renderScrollContainer={({ header, contentContainerStyle }) => (
+          <FlatList
+            data={rows}
+            keyExtractor={(record) => `${record === deletedRecord}:${record.codeId}`}
+            renderItem={renderRow}
+            ListHeaderComponent={
+              <>
+                {header}
+                {listHeader}
+              </>
+            }
+            ListFooterComponent={matches.length === 0 ? placeholder : null}
+            ListFooterComponentStyle={FOOTER_STYLE}
+            contentContainerStyle={contentContainerStyle}
+            windowSize={RENDER_WINDOW_SIZE}
+            // TalkBack cannot move to a row that has been detached.
+            removeClippedSubviews={false}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+          />
+        )}
+      />
+      <ConfirmationDialog
+        isVisible={isConfirmingClear}
+        title={t("history.clearQuestion")}
+        message={clearMessages.join(" ")}
+        confirmLabel={t("history.clearAll")}
+        onConfirm={() => void clearEntries()}
+        onCancel={cancelClear}
+      />
+    </FocusScope>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: { gap: theme.spacing.lg, paddingTop: theme.spacing.sm },
+  searchArea: { gap: theme.spacing.sm },
+  countRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingLeft: theme.spacing.xs,
+    paddingBottom: theme.spacing.xs,
+  },
+  placeholder: { flexGrow: 1, paddingTop: theme.spacing.xl },
+}));
