@@ -1,0 +1,58 @@
+import type { LumaFrame } from "../detector";
+import { getBoundingBox, getQuadCenter } from "../geometry";
+import type { WorkBudget } from "../work-budget";
+import { refineTriple } from "./finder-triple";
+import { MIN_SWING_SHARE, SAMPLES_PER_MODULE } from "./measure-finder";
+import { getModuleDistance, getModuleSize } from "./module-basis";
+import { createPlainQr, type PlainQr } from "./plain-qr";
+import { searchRow, type SearchState } from "./row-search";
+import type { FrameContext } from "./sample-lattice";
+
+/** Motion between frames, in symbol widths. A neighbouring symbol is more than one width away. */
+const MAX_MOTION = 0.6;
+/** Rows are this many modules apart, so that one passes near the middle of each finder's core. */
+const ROW_SPACING = 1.5;
+/** Following may exceed the frame's budget by this much, since a lost track costs more. */
+const MAX_SEARCH_WORK = 60_000;
+
+function isSameSymbol(previous: PlainQr, code: PlainQr): boolean {
+  const previousCenter = { ...previous.topLeft, ...getQuadCenter(previous.corners) };
+  const motion = getModuleDistance(previousCenter, getQuadCenter(code.corners));
+  return code.moduleCount === previous.moduleCount && motion < MAX_MOTION * code.moduleCount;
+}
+
+function searchNearby(context: FrameContext, previous: PlainQr): PlainQr | null {
+  const { frame, budget } = context;
+  const box = getBoundingBox(previous.corners);
+  const moduleSize = getModuleSize(previous.topLeft);
+  const margin = MAX_MOTION * previous.moduleCount * moduleSize;
+  const left = Math.max(0, Math.floor(box.x - margin));
+  const right = Math.min(frame.width, box.x + box.w + margin);
+  const stride = Math.max(1, Math.floor(moduleSize / SAMPLES_PER_MODULE));
+  const minSwing = MIN_SWING_SHARE * previous.topLeft.contrast;
+  const state: SearchState = { finders: [], codes: [], excluded: [] };
+  // Rows alternate above and below the top-left finder, nearest first.
+  for (let index = 0; budget.remaining > 0; index++) {
+    const distance = Math.ceil(index / 2) * ROW_SPACING * moduleSize;
+    if (distance > margin + box.h / 2) break;
+    const y = Math.floor(previous.topLeft.y + (index % 2 === 0 ? distance : -distance));
+    if (y < 0 || y >= frame.height || right <= left) continue;
+    searchRow(context, state, { y, left, right, stride, minSwing });
+    const code = state.codes.find((candidate) => isSameSymbol(previous, candidate));
+    if (code !== undefined) return code;
+  }
+  return null;
+}
+
+/** Finds a symbol again in the next frame; null when it is not near its previous position. */
+export function followPlainQr(
+  frame: LumaFrame,
+  previous: PlainQr,
+  budget: WorkBudget,
+): PlainQr | null {
+  const context = { frame, budget: { remaining: MAX_SEARCH_WORK } };
+  const triple = refineTriple(context, previous);
+  const code = triple === null ? searchNearby(context, previous) : createPlainQr(triple);
+  budget.remaining -= MAX_SEARCH_WORK - context.budget.remaining;
+  return code;
+}

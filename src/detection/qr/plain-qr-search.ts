@@ -1,0 +1,66 @@
+import type { BoundingBox, LumaFrame } from "../detector";
+import type { WorkBudget } from "../work-budget";
+import type { PlainQr } from "./plain-qr";
+import { refineFinder, type Finder } from "./refine-finder";
+import { searchRow, type SearchState } from "./row-search";
+
+export interface PlainQrSearch {
+  /** Searches until `budget` is spent, from where the last call stopped. */
+  search(frame: LumaFrame, excluded: readonly BoundingBox[], budget: WorkBudget): PlainQr[];
+  reset(): void;
+}
+
+/**
+ * One cycle of the search, from large symbols to small. Large modules need fewer rows and fewer
+ * pixels of each, and a higher threshold, since noise has more room to reach it within a run.
+ */
+const PASSES = [
+  { stride: 5, rowSpacing: 24, minSwing: 30 },
+  { stride: 2, rowSpacing: 16, minSwing: 20 },
+  { stride: 1, rowSpacing: 16, minSwing: 14 },
+];
+/** Multiples of the golden ratio put each cycle's rows between those of the earlier cycles. */
+const ROW_OFFSET_STEP = 0.618;
+/** A small frame is covered completely by this many cycles, so more would repeat rows. */
+const MAX_CYCLES_PER_FRAME = 8;
+/** Finders without a symbol that the next frame looks at again. */
+const MAX_RETAINED_FINDER_COUNT = 8;
+
+export function createPlainQrSearch(): PlainQrSearch {
+  let passIndex = 0;
+  let rowIndex = 0;
+  let retainedFinders: Finder[] = [];
+
+  function search(frame: LumaFrame, excluded: readonly BoundingBox[], budget: WorkBudget) {
+    if (budget.remaining <= 0) return [];
+    const context = { frame, budget };
+    const finders = retainedFinders
+      .map((finder) => refineFinder(context, finder, finder.isInverted))
+      .filter((finder) => finder !== null);
+    const state: SearchState = { finders, codes: [], excluded: [...excluded] };
+    const endPassIndex = passIndex + MAX_CYCLES_PER_FRAME * PASSES.length;
+    while (budget.remaining > 0 && passIndex < endPassIndex) {
+      const { stride, rowSpacing, minSwing } = PASSES[passIndex % PASSES.length];
+      const cycleIndex = Math.floor(passIndex / PASSES.length);
+      const rowOffset = (0.5 + cycleIndex * ROW_OFFSET_STEP) % 1;
+      const y = Math.floor((rowIndex + rowOffset) * rowSpacing);
+      if (y < frame.height) {
+        searchRow(context, state, { y, left: 0, right: frame.width, stride, minSwing });
+        rowIndex++;
+      } else {
+        passIndex++;
+        rowIndex = 0;
+      }
+    }
+    retainedFinders = state.finders.slice(-MAX_RETAINED_FINDER_COUNT);
+    return state.codes;
+  }
+
+  function reset() {
+    passIndex = 0;
+    rowIndex = 0;
+    retainedFinders = [];
+  }
+
+  return { search, reset };
+}

@@ -1,0 +1,124 @@
+import {
+  getModuleArea,
+  getModuleDistance,
+  rotateBasis,
+  scaleBasis,
+  translateBasis,
+  type ModuleBasis,
+} from "./module-basis";
+import { sampleLattice, type FrameContext } from "./sample-lattice";
+
+/** A finder pattern; the origin is its centre. */
+export interface Finder extends ModuleBasis {
+  /** True for light modules on a dark ground. */
+  isInverted: boolean;
+  /** Luma difference between the pattern's two rings. */
+  contrast: number;
+}
+
+/** Distance from the centre to the middle of the outer ring, in modules. */
+export const RING_RADIUS = 3;
+/** Each side is probed at its middle and this many modules to either side. */
+const PROBE_SPACING = 1.4;
+const MAX_ITERATION_COUNT = 4;
+/** An iteration that moves no side by more than this many modules is the last. */
+const CONVERGED_OFFSET = 0.12;
+/** A fit that still moves a side by this many modules has not found a ring. */
+const DIVERGED_OFFSET = 0.35;
+/** Luma levels; less is indistinguishable from sensor noise. */
+const MIN_CONTRAST = 5;
+/** The core is wider than the ring, so it keeps at least this share of the ring's contrast. */
+const MIN_CORE_CONTRAST_RATIO = 0.6;
+const WORK_PER_SIDE = 150;
+
+interface SideMeasurement {
+  /** Outward displacement of the ring, in modules. */
+  offset: number;
+  /** Change of `offset` for each module along the side. */
+  slope: number;
+  contrast: number;
+  innerRingLuma: number;
+}
+
+/** Across a side, luma is close to a sinusoid with a period of two modules; this reads its phase. */
+function measureSide(context: FrameContext, basis: ModuleBasis, sign: number): SideMeasurement {
+  const origin = translateBasis(basis, RING_RADIUS - 1, -PROBE_SPACING);
+  const samples = sampleLattice(context, scaleBasis(origin, 0.5, PROBE_SPACING), 5, 3);
+  context.budget.remaining -= WORK_PER_SIDE;
+  const offsets = [0, 0, 0];
+  let contrast = 0;
+  for (let probe = 0; probe < 3; probe++) {
+    const index = 5 * probe;
+    const cosine = sign * ((samples[index] + samples[index + 4]) / 2 - samples[index + 2]);
+    const sine = sign * (samples[index + 1] - samples[index + 3]);
+    offsets[probe] = Math.atan2(sine, cosine) / Math.PI;
+    contrast += cosine / 3;
+  }
+  return {
+    offset: (offsets[0] + offsets[1] + offsets[2]) / 3,
+    slope: (offsets[2] - offsets[0]) / (2 * PROBE_SPACING),
+    contrast,
+    innerRingLuma: (samples[0] + samples[5] + samples[10]) / 3,
+  };
+}
+
+function measureSides(context: FrameContext, basis: ModuleBasis, sign: number) {
+  const sides: SideMeasurement[] = [];
+  for (let side = basis; sides.length < 4; side = rotateBasis(side)) {
+    sides.push(measureSide(context, side, sign));
+  }
+  return sides;
+}
+
+function moveToSides(basis: ModuleBasis, [right, bottom, left, top]: SideMeasurement[]) {
+  const { ux, uy, vx, vy } = basis;
+  const center = translateBasis(
+    basis,
+    (right.offset - left.offset) / 2,
+    (bottom.offset - top.offset) / 2,
+  );
+  const scaleU = 1 + (right.offset + left.offset) / (2 * RING_RADIUS);
+  const scaleV = 1 + (bottom.offset + top.offset) / (2 * RING_RADIUS);
+  const shearU = -(bottom.slope + top.slope) / 2;
+  const shearV = (right.slope + left.slope) / 2;
+  return {
+    x: center.x,
+    y: center.y,
+    ux: scaleU * ux + shearU * vx,
+    uy: scaleU * uy + shearU * vy,
+    vx: scaleV * vx + shearV * ux,
+    vy: scaleV * vy + shearV * uy,
+  };
+}
+
+/** Fits position and axes to the outer ring, from an estimate that is within 0.7 modules. */
+export function refineFinder(
+  context: FrameContext,
+  estimate: ModuleBasis,
+  isInverted: boolean,
+): Finder | null {
+  const sign = isInverted ? -1 : 1;
+  let basis = estimate;
+  let sides: SideMeasurement[] = [];
+  let largestOffset = Infinity;
+  for (let count = 0; count < MAX_ITERATION_COUNT && largestOffset > CONVERGED_OFFSET; count++) {
+    sides = measureSides(context, basis, sign);
+    basis = moveToSides(basis, sides);
+    largestOffset = Math.max(...sides.map((side) => Math.abs(side.offset)));
+  }
+  const contrast = sides.reduce((sum, side) => sum + side.contrast, 0) / 4;
+  const innerRingLuma = sides.reduce((sum, side) => sum + side.innerRingLuma, 0) / 4;
+  const coreContrast = sign * (innerRingLuma - sampleLattice(context, basis, 1, 1)[0]);
+  const isFinder =
+    largestOffset < DIVERGED_OFFSET &&
+    contrast > MIN_CONTRAST &&
+    coreContrast > MIN_CORE_CONTRAST_RATIO * contrast &&
+    getModuleArea(basis) > 0 &&
+    getModuleDistance(estimate, basis) < 1.5;
+  return isFinder ? createFinder(basis, isInverted, contrast) : null;
+}
+
+export function createFinder(basis: ModuleBasis, isInverted: boolean, contrast: number): Finder {
+  const { x, y, ux, uy, vx, vy } = basis;
+  return { x, y, ux, uy, vx, vy, isInverted, contrast };
+}
