@@ -1,0 +1,120 @@
+import { z } from "zod";
+import { ContentError } from "./content-error";
+import { MAX_VALUE_COUNT } from "./content-limits";
+import { foldTerm, isJsonObject, toArray, type JsonObject } from "./json-value";
+import type { Section } from "./product-info";
+import { findSectionKey } from "./section-key";
+import type { Task } from "./time-slicing";
+
+/** The key of a section that has neither a key nor a title. */
+const UNNAMED_SECTION_KEY = "other";
+/** More than any object of the format has; the rest of a larger object is extra fields. */
+const MAX_FOLDED_KEY_COUNT = 100;
+
+export const scalarSchema = z.union([z.string(), z.number().transform(String)]);
+
+const sectionSchema = z.object({
+  key: scalarSchema.catch(""),
+  title: scalarSchema.catch(""),
+  kind: z.string().transform(foldTerm).catch(""),
+  body: z.unknown().optional(),
+});
+
+const rowSchema = z.union([
+  z
+    .object({ label: scalarSchema, value: scalarSchema, unit: z.string().catch("") })
+    .transform(({ label, value, unit }) => ({
+      label,
+      value: value.endsWith(unit) ? value : `${value} ${unit}`,
+    })),
+  z.tuple([scalarSchema, scalarSchema]).transform(([label, value]) => ({ label, value })),
+]);
+
+type Row = z.infer<typeof rowSchema>;
+type SectionHeader = Pick<Section, "key" | "title">;
+
+/** Adds the folded spelling of each key. */
+export function foldKeys(object: JsonObject): JsonObject {
+  const foldedEntries = Object.entries(object)
+    .slice(0, MAX_FOLDED_KEY_COUNT)
+    .map(([key, value]) => [foldTerm(key), value]);
+  return { ...Object.fromEntries(foldedEntries), ...object };
+}
+
+/** A section with an unreadable item keeps its other items, and is reported as well. */
+export function* readSections(
+  rawSections: unknown,
+): Task<{ sections: Section[]; unreadableSections: SectionHeader[] }> {
+  const sections: Section[] = [];
+  const unreadableSections: SectionHeader[] = [];
+  let valueCount = 0;
+  for (const rawSection of listSections(rawSections)) {
+    yield;
+    const fields = sectionSchema.parse(isJsonObject(rawSection) ? foldKeys(rawSection) : {});
+    const rawItems = listItems(fields.body);
+    valueCount += rawItems.length + 1;
+    if (valueCount > MAX_VALUE_COUNT) {
+      throw new ContentError("too_large", `The sections have over ${MAX_VALUE_COUNT} items`);
+    }
+    const key =
+      findSectionKey(fields.key) ??
+      findSectionKey(fields.title) ??
+      (fields.key.trim() || UNNAMED_SECTION_KEY);
+    const header = { key, title: fields.title };
+    const items: (string | Row)[] = [];
+    for (const rawItem of rawItems) {
+      yield;
+      const item = readItem(rawItem);
+      if (item !== null) items.push(item);
+    }
+    if (items.length > 0) sections.push(createSection(header, fields.kind, fields.body, items));
+    const hasBody = fields.body !== undefined && fields.body !== null;
+    if (!hasBody || items.length < rawItems.length) unreadableSections.push(header);
+  }
+  return { sections, unreadableSections };
+}
+
+/** Accepts an array, one section, or an object from key to section or body. */
+function listSections(rawSections: unknown): unknown[] {
+  if (!isJsonObject(rawSections) || "body" in rawSections) return toArray(rawSections);
+  return Object.entries(rawSections).map(([key, value]) =>
+    isJsonObject(value) && "body" in value ? Object.assign({ key }, value) : { key, body: value },
+  );
+}
+
+/** An object that is not itself a row is a table from label to value. */
+function listItems(body: unknown): unknown[] {
+  return isJsonObject(body) && !("label" in body) ? Object.entries(body) : toArray(body);
+}
+
+function readItem(rawItem: unknown): string | Row | null {
+  if (rawItem === null) return "";
+  if (typeof rawItem !== "object") return scalarSchema.safeParse(rawItem).data ?? null;
+  return (
+    rowSchema.safeParse(rawItem).data ??
+    (isJsonObject(rawItem) ? rowSchema.safeParse(foldKeys(rawItem)).data : null) ??
+    null
+  );
+}
+
+/** The body's own shape wins over a declared kind that cannot hold it. */
+function createSection(
+  header: SectionHeader,
+  declaredKind: string,
+  body: unknown,
+  items: (string | Row)[],
+): Section {
+  const texts = items.filter((item) => typeof item === "string");
+  if (texts.length < items.length) {
+    const rows = items.map((item) =>
+      typeof item === "string" ? { label: item, value: "" } : item,
+    );
+    return { ...header, kind: "table", body: rows };
+  }
+  if (Array.isArray(body) && declaredKind !== "text") {
+    return { ...header, kind: "list", body: texts };
+  }
+  const text = texts.join("\n");
+  if (declaredKind !== "list") return { ...header, kind: "text", body: text };
+  return { ...header, kind: "list", body: text.split("\n") };
+}
