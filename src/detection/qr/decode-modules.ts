@@ -1,4 +1,4 @@
-import decodeQR from "qr/decode.js";
+import { decodeQR } from "qr/decode.js";
 import type { WorkBudget } from "../work-budget";
 import type { ModuleLayout } from "./module-layout";
 
