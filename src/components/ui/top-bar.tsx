@@ -14,15 +14,23 @@ export function navigateBack() {
   else router.replace("/");
 }
 
+interface TopBarProps {
+  action?: ReactNode;
+  /** Null leaves the Back button out. */
+  onBack?: (() => void) | null;
+}
+
 /** The Back button, and at most one action of the screen. */
-export function TopBar({ action }: { action?: ReactNode }) {
+export function TopBar({ action, onBack = navigateBack }: TopBarProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <Control accessibilityLabel={t("common.back")} onPress={navigateBack} style={styles.back}>
-        <Icon icon={ArrowLeft} />
-        <AppText variant="strong">{t("common.back")}</AppText>
-      </Control>
+      {onBack && (
+        <Control accessibilityLabel={t("common.back")} onPress={onBack} style={styles.back}>
+          <Icon icon={ArrowLeft} />
+          <AppText variant="strong">{t("common.back")}</AppText>
+        </Control>
+      )}
       {action}
     </View>
   );
@@ -33,7 +41,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
+    justifyContent: "flex-end",
     // Aligns the arrow, not the edge of its pressed state, with the content below.
     marginHorizontal: -theme.spacing.md,
     paddingVertical: theme.spacing.xs,
@@ -43,6 +51,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: theme.spacing.sm,
     maxWidth: "100%",
+    marginRight: "auto",
     paddingLeft: theme.spacing.sm,
     paddingRight: theme.spacing.lg,
     borderRadius: theme.radius.pill,
