@@ -1,7 +1,7 @@
 import type { Language } from "@/i18n/language";
 import type { AllergenKey, AllergenLevel } from "@/product/allergen";
 import type { Section } from "@/product/product-info";
-import { hasKind } from "./clause";
+import { hasKind } from "./sentence";
 import { classifyMentions, type TextRole } from "./classify-mentions";
 import { detectLanguages } from "./detect-languages";
 import { matchPhrases, type Phrase } from "./match-phrases";

@@ -1,9 +1,16 @@
 import type { AllergenKey, AllergenLevel } from "@/product/allergen";
-import { getBracketDepths, hasKind, type PhraseRange, skipFillers, splitClauses } from "./clause";
 import { type Claim, findClaims } from "./find-claims";
 import { findScopes, type Scope } from "./find-scopes";
-import type { Phrase, PhraseKind } from "./match-phrases";
-import { isBareList, type Sentence } from "./split-sentences";
+import type { PhraseKind } from "./match-phrases";
+import {
+  getBracketDepths,
+  hasKind,
+  type PhraseRange,
+  type Sentence,
+  skipFillers,
+  splitClauses,
+} from "./sentence";
+import { isBareList } from "./split-sentences";
 
 /** In `prose`, such as a warning, an allergen counts only inside an explicit statement. */
 export type TextRole = "ingredients" | "allergens" | "prose";
@@ -16,68 +23,69 @@ export interface Mention {
   end: number;
 }
 
-/** `negated` terms are neither present nor claimed to be absent from the product. */
-type Reading = AllergenLevel | "negated";
+/** An `ignored` term is neither present nor claimed to be absent from the product. */
+type Reading = AllergenLevel | "ignored";
+
+/** The parts of a sentence that weaken its free-from claims. */
+interface Reservations {
+  /** A claim after this index is negated: "not gluten or nut free". */
+  negationIndex: number;
+  /** The reading of every claim, when the sentence ends with "but we cannot guarantee it". */
+  finalReading: Reading | null;
+}
 
 const SCOPE_READINGS: Record<Exclude<Scope, "unmarked">, Reading> = {
   contains: "contains",
   trace: "may_contain",
   doubt: "may_contain",
-  serving: "negated",
+  serving: "ignored",
 };
 const NEGATIVE_ANSWERS = new Set<PhraseKind>(["freePrefix", "freeList", "freeSuffix", "negation"]);
-const ANIMAL_ALLERGENS: readonly AllergenKey[] = ["milk", "eggs", "fish"];
 
-/** Returns the label of a clause such as "Milk: no", or null for any other clause. */
-function findNegativelyAnsweredLabel(sentence: Sentence, clause: PhraseRange): Sentence | null {
+/** Returns the reading of a clause such as "Milk: no" or "Nut free: no", or null for any other. */
+function readNegativeAnswer(sentence: Sentence, clause: PhraseRange): Reading | null {
   const answerIndex = skipFillers(sentence, clause.end - 1, -1);
   if (answerIndex <= clause.start || !NEGATIVE_ANSWERS.has(sentence[answerIndex].kind)) return null;
   const separatorIndex = skipFillers(sentence, answerIndex - 1, -1);
   const separatorKind = sentence[separatorIndex]?.kind;
   if (separatorKind !== "colon" && separatorKind !== "dash") return null;
-  return sentence.slice(clause.start, separatorIndex);
-}
-
-function readAnsweredLabel(label: Sentence): Reading | null {
+  const label = sentence.slice(clause.start, separatorIndex);
   if (hasKind(label, "freeSuffix", "freePrefix", "freeList", "notAdded")) return "contains";
-  const terms = label[0]?.kind === "contains" ? label.slice(1) : label;
-  return isBareList(terms) ? "free_from" : null;
+  if (sentence[answerIndex].kind === "negation") return null;
+  return isBareList(label[0]?.kind === "contains" ? label.slice(1) : label) ? "free_from" : null;
 }
 
-function readClaim(claim: Claim, scope: Scope, isContradicted: boolean): Reading {
+function findReservations(sentence: Sentence): Reservations {
+  const index = sentence.findIndex(({ kind }) => kind === "negation" || kind === "doubt");
+  const negationIndex = index < 0 ? sentence.length : index;
+  const tail = sentence.slice(sentence.map(({ kind }) => kind).lastIndexOf("allergen"));
+  if (hasKind(tail, "doubt")) return { negationIndex, finalReading: "may_contain" };
+  const hasException = hasKind(tail, "contains", "trace", "negation");
+  return { negationIndex, finalReading: hasException ? "ignored" : null };
+}
+
+function readClaim(claim: Claim, scope: Scope, reservations: Reservations): Reading {
   if (scope === "doubt") return "may_contain";
-  if (isContradicted) return scope === "trace" ? "may_contain" : "contains";
-  return claim.isAboutProduct && scope !== "serving" ? "free_from" : "negated";
+  if (reservations.negationIndex < claim.start)
+    return scope === "trace" ? "may_contain" : "contains";
+  if (!claim.isAboutProduct || scope === "serving") return "ignored";
+  return reservations.finalReading ?? "free_from";
 }
 
-/** Returns, for each phrase, whether its clause has a negation or a doubt: "not gluten-free". */
-function findContradictions(sentence: Sentence, clauses: readonly PhraseRange[]): boolean[] {
-  const contradictions = sentence.map(() => false);
-  for (const { start, end } of clauses) {
-    contradictions.fill(hasKind(sentence.slice(start, end), "negation", "doubt"), start, end);
-  }
-  return contradictions;
-}
-
-function getNamedAllergens(phrases: readonly Phrase[]): AllergenKey[] {
-  return phrases.flatMap(({ meanings }) =>
-    meanings.filter(({ role }) => role === "names").map(({ allergen }) => allergen),
+/** Returns, by phrase index, the allergens that a claim removes from a food: "gluten-free pasta". */
+function findQualifiedFoods(
+  sentence: Sentence,
+  claims: readonly Claim[],
+): Map<number, AllergenKey[]> {
+  return new Map(
+    claims.map(({ start, end }) => [
+      sentence[end - 1].kind === "freeSuffix" ? end : start - 1,
+      sentence
+        .slice(start, end)
+        .flatMap(({ meanings }) => meanings.filter(({ role }) => role === "names"))
+        .map(({ allergen }) => allergen),
+    ]),
   );
-}
-
-/** Returns, by phrase index, the allergens that a qualifier removes: "gluten-free pasta". */
-function findQualifiedFoods(sentence: Sentence, claims: readonly Claim[]) {
-  const removedAllergens = new Map<number, readonly AllergenKey[]>();
-  for (const { start, end } of claims) {
-    const foodIndex = sentence[end - 1].kind === "freeSuffix" ? end : start - 1;
-    removedAllergens.set(foodIndex, getNamedAllergens(sentence.slice(start, end)));
-  }
-  sentence.forEach(({ kind }, index) => {
-    if (kind !== "plantBased") return;
-    const foodIndex = sentence[index + 1]?.kind === "allergen" ? index + 1 : index - 1;
-    removedAllergens.set(foodIndex, ANIMAL_ALLERGENS);
-  });
-  return removedAllergens;
 }
 
 /** Returns the level of each allergen term in `sentence`. */
@@ -85,33 +93,32 @@ export function classifyMentions(sentence: Sentence, textRole: TextRole): Mentio
   if (!hasKind(sentence, "allergen")) return [];
   const depths = getBracketDepths(sentence);
   const clauses = splitClauses(sentence, depths);
-  const scopes = findScopes(sentence, clauses);
-  const unmarkedReading = textRole !== "prose" || isBareList(sentence) ? "contains" : "negated";
+  const scopes = findScopes(sentence, depths, clauses);
+  const unmarkedReading = textRole !== "prose" || isBareList(sentence) ? "contains" : "ignored";
   const readings = scopes.map<Reading>((scope) =>
     scope === "unmarked" ? unmarkedReading : SCOPE_READINGS[scope],
   );
 
-  const claims = findClaims(sentence, depths, textRole === "ingredients");
-  const contradictions = findContradictions(sentence, clauses);
+  const claims = findClaims(sentence, depths, textRole === "allergens");
+  const reservations = findReservations(sentence);
   for (const claim of claims) {
-    const reading = readClaim(claim, scopes[claim.start], contradictions[claim.start]);
-    readings.fill(reading, claim.start, claim.end);
+    readings.fill(readClaim(claim, scopes[claim.start], reservations), claim.start, claim.end);
   }
   for (const clause of clauses) {
-    const label = findNegativelyAnsweredLabel(sentence, clause);
-    const reading = label && readAnsweredLabel(label);
+    const reading = readNegativeAnswer(sentence, clause);
     if (reading) readings.fill(reading, clause.start, clause.end);
   }
 
   const qualifiedFoods = findQualifiedFoods(sentence, claims);
-  return sentence.flatMap(({ meanings, start, end }, index) => {
+  const mentions: Mention[] = [];
+  sentence.forEach(({ meanings, start, end }, index) => {
     const level = readings[index];
-    if (level === "negated") return [];
-    return meanings
-      .filter(({ role }) => level !== "free_from" || role === "names")
-      .filter(
-        ({ role, allergen }) => role !== "foods" || !qualifiedFoods.get(index)?.includes(allergen),
-      )
-      .map(({ allergen }) => ({ allergen, level, start, end }));
+    for (const { allergen, role } of meanings) {
+      // "Wheat free" is not gluten free, and "lactose free" is not milk free.
+      if (level === "ignored" || (level === "free_from" && role !== "names")) continue;
+      if (role === "foods" && qualifiedFoods.get(index)?.includes(allergen)) continue;
+      mentions.push({ allergen, level, start, end });
+    }
   });
+  return mentions;
 }

@@ -1,6 +1,12 @@
-import { isJoiner, type PhraseRange, skipFillers } from "./clause";
 import type { PhraseKind } from "./match-phrases";
-import type { Sentence } from "./split-sentences";
+import {
+  isListTerm,
+  type PhraseRange,
+  readTermRun,
+  type Sentence,
+  skipFillers,
+  type TermRun,
+} from "./sentence";
 
 /** A free-from marker with the terms that it negates. */
 export interface Claim extends PhraseRange {
@@ -8,14 +14,12 @@ export interface Claim extends PhraseRange {
   isAboutProduct: boolean;
 }
 
-interface TermRun {
-  /** The index of the run's last term, in reading direction. */
-  lastIndex: number;
-  /** The same, for the part of the run before its first comma. */
-  lastIndexBeforeComma: number;
-  /** The joiners after the first comma. */
-  joiners: PhraseKind[];
-  hasSubstance: boolean;
+interface ClaimContext {
+  sentence: Sentence;
+  depths: readonly number[];
+  isAllergenSection: boolean;
+  /** Only `PREAMBLE_KINDS` and other claims precede this index. */
+  preambleEnd: number;
 }
 
 /** Phrases that may precede a claim about the whole product. */
@@ -27,7 +31,6 @@ const PREAMBLE_KINDS = new Set<PhraseKind>([
   "dash",
   "slash",
   "conjunction",
-  "plantBased",
 ]);
 const CLAIM_ENDINGS = new Set<PhraseKind | undefined>([
   undefined,
@@ -37,124 +40,98 @@ const CLAIM_ENDINGS = new Set<PhraseKind | undefined>([
   "conjunction",
   "disjunction",
   "contains",
-  "trace",
   "freeList",
   "freePrefix",
 ]);
 
-function isListTerm(kind: PhraseKind | undefined): boolean {
-  return kind === "allergen" || kind === "substance";
-}
-
-/** Reads "term, term and term" from the term at `firstIndex`, in `step` direction. */
-function readTermRun(sentence: Sentence, firstIndex: number, step: 1 | -1): TermRun {
-  const run: TermRun = {
-    lastIndex: firstIndex,
-    lastIndexBeforeComma: firstIndex,
-    joiners: [],
-    hasSubstance: sentence[firstIndex].kind === "substance",
-  };
-  let hasComma = false;
-  for (;;) {
-    const joiners: PhraseKind[] = [];
-    let index = skipFillers(sentence, run.lastIndex + step, step);
-    while (isJoiner(sentence[index]?.kind) || sentence[index]?.kind === "comma") {
-      joiners.push(sentence[index].kind);
-      index = skipFillers(sentence, index + step, step);
-    }
-    if (joiners.length === 0 || !isListTerm(sentence[index]?.kind)) return run;
-    hasComma ||= joiners.includes("comma");
-    run.lastIndex = index;
-    run.hasSubstance ||= sentence[index].kind === "substance";
-    if (hasComma) run.joiners.push(...joiners);
-    else run.lastIndexBeforeComma = index;
-  }
-}
-
+/** Whether nothing from `index` on narrows the claim, as a noun does in "gluten-free oats". */
 function isClaimEnding(sentence: Sentence, index: number): boolean {
-  return CLAIM_ENDINGS.has(sentence[skipFillers(sentence, index, 1)]?.kind);
+  const nextIndex = skipFillers(sentence, index, 1);
+  const kind = sentence[nextIndex]?.kind;
+  if (kind !== "colon") return CLAIM_ENDINGS.has(kind);
+  // "Gluten free: yes"
+  const answerEnd = skipFillers(sentence, nextIndex + 1, 1);
+  return answerEnd > nextIndex + 1 && (sentence[answerEnd]?.kind ?? "comma") === "comma";
 }
 
-/** "Without gluten, milk" may be a claim and then an ingredient; "free from" and "nor" are clear. */
-function isCommaListClear(markerKind: PhraseKind, run: TermRun): boolean {
-  if (markerKind === "freeList" || run.joiners.includes("disjunction")) return true;
-  return run.joiners.includes("conjunction") && !run.hasSubstance;
+/** A claim about the product begins its sentence or, in an allergen section, any clause. */
+function isClaimBeginning(context: ClaimContext, index: number): boolean {
+  const { sentence, depths, isAllergenSection, preambleEnd } = context;
+  if (index <= preambleEnd) return true;
+  if (!isAllergenSection || depths[index] > 0) return false;
+  const previousKind = sentence[skipFillers(sentence, index - 1, -1)]?.kind;
+  return previousKind === "comma" || previousKind === "dash" || previousKind === "conjunction";
 }
 
-function readPrefixClaim(sentence: Sentence, start: number, canStart: boolean): Claim | null {
-  let markerKind = sentence[start].kind;
+/** "Without sugar, milk" may be a claim and then an ingredient, so a list needs more evidence. */
+function isUnambiguousList(context: ClaimContext, markerKind: PhraseKind, run: TermRun): boolean {
+  if (run.joiners.includes("disjunction")) return true;
+  const isListMarker = markerKind === "freeList";
+  if (run.joiners.includes("conjunction")) return isListMarker || !run.hasSubstance;
+  return isListMarker && !run.hasSubstance && context.isAllergenSection;
+}
+
+function readPrefixClaim(context: ClaimContext, start: number): Claim | null {
+  const { sentence } = context;
+  const markerKind = sentence[start].kind;
+  const isBeginning = isClaimBeginning(context, start);
   let firstIndex = skipFillers(sentence, start + 1, 1);
-  if (sentence[firstIndex]?.kind === "colon") {
-    if (!canStart) return null;
-    firstIndex = skipFillers(sentence, firstIndex + 1, 1);
-    if (markerKind === "freePrefix") markerKind = "freeList";
-  }
+  const hasColon = sentence[firstIndex]?.kind === "colon";
+  if (hasColon && !isBeginning) return null;
+  if (hasColon) firstIndex = skipFillers(sentence, firstIndex + 1, 1);
   if (!isListTerm(sentence[firstIndex]?.kind)) return null;
-  // After an ingredient, "and milk" in "sauce without egg and milk" may be the next ingredient.
-  if (!canStart) return { start, end: firstIndex + 1, isAboutProduct: false };
+  // In "sauce without egg and milk", the milk may be the next ingredient.
+  if (!isBeginning) return { start, end: firstIndex + 1, isAboutProduct: false };
 
   const run = readTermRun(sentence, firstIndex, 1);
-  const isWholeSentence = skipFillers(sentence, run.lastIndex + 1, 1) === sentence.length;
+  const endsSentence = skipFillers(sentence, run.lastIndex + 1, 1) === sentence.length;
   let lastIndex = firstIndex;
-  if (isWholeSentence && isCommaListClear(markerKind, run)) lastIndex = run.lastIndex;
-  else if (isClaimEnding(sentence, run.lastIndexBeforeComma + 1)) {
+  if (endsSentence && (hasColon || isUnambiguousList(context, markerKind, run))) {
+    lastIndex = run.lastIndex;
+  } else if (isClaimEnding(sentence, run.lastIndexBeforeComma + 1)) {
     lastIndex = run.lastIndexBeforeComma;
   }
   const isAboutProduct = markerKind !== "notAdded" && isClaimEnding(sentence, lastIndex + 1);
   return { start, end: lastIndex + 1, isAboutProduct };
 }
 
-function readSuffixClaim(
-  sentence: Sentence,
-  markerIndex: number,
-  canStartAt: (index: number) => boolean,
-  preambleEnd: number,
-): Claim | null {
+function readSuffixClaim(context: ClaimContext, markerIndex: number): Claim | null {
+  const { sentence, preambleEnd } = context;
   const termIndex = markerIndex - 1;
   if (!isListTerm(sentence[termIndex]?.kind)) return null;
   const end = markerIndex + 1;
   if (!isClaimEnding(sentence, end)) return { start: termIndex, end, isAboutProduct: false };
   // "Milk, egg and gluten free" is one claim, but "Milk, gluten free" declares milk.
   const run = readTermRun(sentence, termIndex, -1);
-  if (run.lastIndexBeforeComma < termIndex && run.lastIndex <= preambleEnd) {
+  if (run.lastIndexBeforeComma < termIndex && run.lastIndex === preambleEnd) {
     return { start: run.lastIndex, end, isAboutProduct: true };
   }
-  return { start: termIndex, end, isAboutProduct: canStartAt(termIndex) };
+  return { start: termIndex, end, isAboutProduct: isClaimBeginning(context, termIndex) };
 }
 
-/**
- * Finds the free-from claims of `sentence`. In an ingredient list, a claim is about the product
- * only if no ingredient precedes it. Elsewhere, it may also begin any clause.
- */
+/** Finds the free-from claims of `sentence`, whose bracket depths are `depths`. */
 export function findClaims(
   sentence: Sentence,
   depths: readonly number[],
-  isIngredientList: boolean,
+  isAllergenSection: boolean,
 ): Claim[] {
+  const context: ClaimContext = { sentence, depths, isAllergenSection, preambleEnd: 0 };
   const claims: Claim[] = [];
-  // Only preamble phrases and claims about the product precede this index.
-  let preambleEnd = 0;
-
-  function canStartAt(index: number): boolean {
-    if (index <= preambleEnd) return true;
-    if (isIngredientList || depths[index] > 0) return false;
-    const previousKind = sentence[skipFillers(sentence, index - 1, -1)]?.kind;
-    return previousKind === "comma" || previousKind === "dash" || previousKind === "conjunction";
-  }
-
   for (let index = 0; index < sentence.length; index += 1) {
     const { kind } = sentence[index];
     let claim: Claim | null = null;
-    if (kind === "freeSuffix") claim = readSuffixClaim(sentence, index, canStartAt, preambleEnd);
+    if (kind === "freeSuffix") claim = readSuffixClaim(context, index);
     else if (kind === "freeList" || kind === "freePrefix" || kind === "notAdded") {
-      claim = readPrefixClaim(sentence, index, canStartAt(index));
+      claim = readPrefixClaim(context, index);
     }
     if (claim) {
       claims.push(claim);
       index = claim.end - 1;
-      if (claim.start <= preambleEnd && isClaimEnding(sentence, claim.end)) preambleEnd = claim.end;
-    } else if (index === preambleEnd && PREAMBLE_KINDS.has(kind)) {
-      preambleEnd += 1;
+      const extendsPreamble =
+        claim.start <= context.preambleEnd && isClaimEnding(sentence, claim.end);
+      if (extendsPreamble) context.preambleEnd = claim.end;
+    } else if (index === context.preambleEnd && PREAMBLE_KINDS.has(kind)) {
+      context.preambleEnd += 1;
     }
   }
   return claims;

@@ -1,85 +1,109 @@
-import { hasKind, isJoiner, type PhraseRange, skipFillers } from "./clause";
 import type { PhraseKind } from "./match-phrases";
-import type { Sentence } from "./split-sentences";
+import { hasKind, type PhraseRange, readTermRun, type Sentence, skipFillers } from "./sentence";
+import { isBareList } from "./split-sentences";
 
 /** The kind of statement that a phrase belongs to. */
 export type Scope = "unmarked" | "contains" | "trace" | "doubt" | "serving";
 
+/** A clause-final trace marker, with the terms before it that it applies to. */
+interface TrailingMarker {
+  terms: PhraseRange;
+  scope: Scope;
+}
+
 const TRAILING_KINDS = new Set<PhraseKind>(["filler", "trace", "doubt", "negation", "close"]);
 const LABEL_SEPARATORS = new Set<PhraseKind | undefined>(["colon", "dash", "open", "filler"]);
 
-function getMarkerScope(sentence: Sentence, index: number, current: Scope): Scope | null {
+function getMarkerScope(sentence: Sentence, index: number, current: Scope): Scope {
   const { kind } = sentence[index];
   if (kind === "contains" || kind === "doubt") return kind;
   if (kind === "trace") return current === "doubt" ? current : kind;
-  if (kind !== "heading" || sentence[index + 1]?.kind !== "colon") return null;
-  // "May contain these allergens:" continues its statement.
-  const isInsideStatement = current !== "unmarked" && sentence[index - 1].kind !== "comma";
-  return isInsideStatement && sentence[index - 1].kind !== "allergen" ? null : "contains";
+  if (kind !== "heading" || sentence[index + 1]?.kind !== "colon") return current;
+  // "May contain other allergens:" continues its statement; "nuts Ingredients:" does not.
+  const previousKind = sentence[index - 1]?.kind;
+  const isNewStatement =
+    current === "unmarked" || previousKind === "comma" || previousKind === "allergen";
+  return isNewStatement ? "contains" : current;
 }
 
-/** A marker applies up to the next marker, the end of its brackets or the end of the sentence. */
-function findForwardScopes(sentence: Sentence): Scope[] {
-  const outerScopes: Scope[] = [];
-  let scope: Scope = "unmarked";
-  let isFirstClause = true;
-  return sentence.map(({ kind }, index) => {
-    if (kind === "open") outerScopes.push(scope);
-    else if (kind === "close") scope = outerScopes.pop() ?? "unmarked";
-    else if (kind === "comma") isFirstClause = false;
-    else if (kind === "serving" && isFirstClause && outerScopes.length === 0) scope = "serving";
-    else scope = getMarkerScope(sentence, index, scope) ?? scope;
-    return scope;
-  });
-}
-
-/** Returns the terms that a clause-final marker follows: "milk (traces)", "nuts may be present". */
-function findTrailingMarkerTerms(sentence: Sentence, clause: PhraseRange): PhraseRange | null {
+/** Finds "milk (traces)", "nuts: may contain" and "nuts may be present" at the end of `clause`. */
+function findTrailingMarker(sentence: Sentence, clause: PhraseRange): TrailingMarker | null {
   let markerIndex = clause.end;
   while (markerIndex > clause.start && TRAILING_KINDS.has(sentence[markerIndex - 1].kind)) {
     markerIndex -= 1;
   }
-  if (!hasKind(sentence.slice(markerIndex, clause.end), "trace", "doubt")) return null;
+  const marker = sentence.slice(markerIndex, clause.end);
+  if (!hasKind(marker, "trace", "doubt")) return null;
+  const scope = hasKind(marker, "doubt") ? "doubt" : "trace";
   let end = markerIndex;
   while (LABEL_SEPARATORS.has(sentence[end - 1]?.kind)) end -= 1;
+  const separators = sentence.slice(end, markerIndex);
+  if (hasKind(separators, "colon") && isBareList(sentence.slice(clause.start, end))) {
+    return { terms: { start: clause.start, end }, scope };
+  }
   if (sentence[end - 1]?.kind === "freeSuffix") end -= 1;
   if (sentence[end - 1]?.kind !== "allergen") return null;
-
-  let start = end - 1;
-  // "Milk and nuts (traces)" is ambiguous, so a bracket applies to the nearest term only.
-  if (hasKind(sentence.slice(end, markerIndex), "open")) return { start, end };
-  for (;;) {
-    const joinerIndex = skipFillers(sentence, start - 1, -1);
-    const termIndex = skipFillers(sentence, joinerIndex - 1, -1);
-    if (!isJoiner(sentence[joinerIndex]?.kind) || sentence[termIndex]?.kind !== "allergen") break;
-    start = termIndex;
-  }
-  return { start, end };
+  // "Milk and nuts (traces)" is ambiguous, so a bracket or a dash takes the nearest term only.
+  if (hasKind(separators, "open", "dash")) return { terms: { start: end - 1, end }, scope };
+  const run = readTermRun(sentence, end - 1, -1);
+  const isWholeSentenceList =
+    run.lastIndexBeforeComma < end - 1 &&
+    !run.hasSubstance &&
+    skipFillers(sentence, run.lastIndex - 1, -1) < 0;
+  return {
+    terms: { start: isWholeSentenceList ? run.lastIndex : run.lastIndexBeforeComma, end },
+    scope,
+  };
 }
 
-/** Returns the scope of each phrase of `sentence`. */
-export function findScopes(sentence: Sentence, clauses: readonly PhraseRange[]): Scope[] {
-  const scopes = findForwardScopes(sentence);
+/** Returns the index of the last "sugar" or "salt" outside brackets, or -1. */
+function findLastSubstance(sentence: Sentence, depths: readonly number[]): number {
+  let index = sentence.length - 1;
+  while (index >= 0 && (sentence[index].kind !== "substance" || depths[index] > 0)) index -= 1;
+  return index;
+}
+
+/** German and Dutch put the verb last: "Mit Milch servieren". */
+function isVerbFinalServing(sentence: Sentence): boolean {
+  const isLast = sentence[sentence.length - 1].kind === "serving";
+  return (
+    isLast &&
+    !hasKind(sentence, "comma", "contains", "heading", "open", "colon") &&
+    sentence.filter(({ kind }) => kind === "trace").length < 2
+  );
+}
+
+/**
+ * Returns the scope of each phrase of `sentence`. A marker applies up to the next marker, the end
+ * of its brackets or the end of the sentence.
+ */
+export function findScopes(
+  sentence: Sentence,
+  depths: readonly number[],
+  clauses: readonly PhraseRange[],
+): Scope[] {
+  if (isVerbFinalServing(sentence)) return sentence.map(() => "serving");
+  const lastSubstanceIndex = findLastSubstance(sentence, depths);
+  const scopes: Scope[] = [];
+  const outerScopes: Scope[] = [];
+  let scope: Scope = "unmarked";
   for (const clause of clauses) {
-    const terms = findTrailingMarkerTerms(sentence, clause);
-    if (!terms || scopes[terms.start] !== "unmarked") continue;
-    const isDoubt = hasKind(sentence.slice(terms.end, clause.end), "doubt");
-    scopes.fill(isDoubt ? "doubt" : "trace", terms.start, terms.end);
-    // The marker is used up, so it does not weaken the following clauses.
-    for (let index = clause.end; index < scopes.length; index += 1) {
-      if (scopes[index] === "unmarked" || hasKind([sentence[index]], "trace", "doubt", "contains"))
-        break;
-      scopes[index] = "unmarked";
+    for (let index = clause.start; index < clause.end; index += 1) {
+      const { kind } = sentence[index];
+      if (kind === "open") outerScopes.push(scope);
+      else if (kind === "close") scope = outerScopes.pop() ?? "unmarked";
+      else if (kind === "serving" && clause.start === 0 && scope === "unmarked") scope = "serving";
+      else scope = getMarkerScope(sentence, index, scope);
+      scopes[index] = scope;
     }
-  }
-  // German and Dutch put the verb last: "Mit Milch servieren".
-  const endsWithServing = sentence[sentence.length - 1].kind === "serving";
-  if (
-    endsWithServing &&
-    clauses.length === 1 &&
-    !hasKind(sentence, "contains", "trace", "heading")
-  ) {
-    scopes.fill("serving");
+    const trailing = findTrailingMarker(sentence, clause);
+    if (trailing && scopes[trailing.terms.start] === "unmarked") {
+      scopes.fill(trailing.scope, trailing.terms.start, trailing.terms.end);
+      scope = "unmarked";
+    }
+    // Sugar or salt further on shows that the ingredient list resumes after this clause.
+    if (lastSubstanceIndex > clause.end && scope !== "contains") scope = "unmarked";
+    if (clause.end < sentence.length) scopes[clause.end] = scope;
   }
   return scopes;
 }

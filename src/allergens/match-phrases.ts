@@ -5,6 +5,7 @@ import {
   type TermIndex,
   type TermMeaning,
 } from "./term-index";
+import { findMisspelledTerm } from "./find-misspelled-term";
 import type { PunctuationKind, Token } from "./tokenize";
 
 export type PhraseKind = TermMeaning["kind"] | PunctuationKind | "unknown";
@@ -36,6 +37,7 @@ interface TermMatch {
   spansLines: boolean;
 }
 
+const OVERLAPPING_KINDS = new Set<PhraseKind>(["allergen", "lookalike", "doubt"]);
 const NO_MEANINGS: readonly AllergenMeaning[] = [];
 /** Suffixes that may follow a whole-word term without a space, as in "eifrei". */
 const ATTACHED_FREE_SUFFIXES = new Set(["frei", "vrij", "free"]);
@@ -83,6 +85,7 @@ function matchTerm(
     spansLines ||= tokens[lastTokenIndex].kind === "lineBreak";
   }
   if (lastTokenIndex > tokenIndex && offset > offsets[tokenIndex]) return null;
+  if (term.isSeparateWords && lastTokenIndex === tokenIndex) return null;
   const { meaning } = term;
   if (spansLines && meaning.kind !== "allergen") return null;
   const endOffset = findWordEnd(text, term, index, termEnd, offsets[lastTokenIndex + 1]);
@@ -141,7 +144,7 @@ export function matchPhrases(tokens: readonly Token[], indexes: readonly TermInd
   const phrases: Phrase[] = [];
   let coveredOffset = 0;
 
-  tokens.forEach(({ kind, start, end }, tokenIndex) => {
+  tokens.forEach(({ kind, folded, start, end }, tokenIndex) => {
     const tokenOffset = text.offsets[tokenIndex];
     if (kind !== "word") {
       if (tokenOffset >= coveredOffset) phrases.push({ kind, meanings: NO_MEANINGS, start, end });
@@ -150,7 +153,8 @@ export function matchPhrases(tokens: readonly Token[], indexes: readonly TermInd
     let isInUnknownPart = false;
     for (let offset = tokenOffset; offset < text.offsets[tokenIndex + 1]; offset += 1) {
       const match = findLongestMatch(text, indexes, offset, tokenIndex);
-      if (match && match.endOffset > coveredOffset) {
+      const canStart = match && (offset >= coveredOffset || OVERLAPPING_KINDS.has(match.kind));
+      if (canStart && match.endOffset > coveredOffset) {
         const matchEnd = tokens[match.lastTokenIndex].end;
         phrases.push({ kind: match.kind, meanings: match.meanings, start, end: matchEnd });
         // The lines may be separate list items, so "almond" above "milk" must not hide the milk.
@@ -160,6 +164,10 @@ export function matchPhrases(tokens: readonly Token[], indexes: readonly TermInd
         phrases.push({ kind: "unknown", meanings: NO_MEANINGS, start, end });
         isInUnknownPart = true;
       }
+    }
+    const meaning = coveredOffset <= tokenOffset && findMisspelledTerm(folded, indexes)?.meaning;
+    if (meaning && meaning.kind === "allergen") {
+      phrases[phrases.length - 1] = { kind: "allergen", meanings: [meaning], start, end };
     }
   });
   return phrases;

@@ -1,6 +1,5 @@
+import { hasKind, type Sentence } from "./sentence";
 import type { Phrase, PhraseKind } from "./match-phrases";
-
-export type Sentence = readonly Phrase[];
 
 interface Line {
   phrases: Phrase[];
@@ -22,7 +21,9 @@ const LIST_PARTS = new Set<PhraseKind>([
   "close",
 ]);
 /** A line that ends with one of these is wrapped, and its sentence continues. */
-const CONTINUATIONS = new Set<PhraseKind>(["conjunction", "disjunction", "negation", "doubt"]);
+const CONTINUATIONS = new Set<PhraseKind>(["comma", "conjunction", "disjunction"]);
+
+const MAX_WRAPPED_PHRASES = 12;
 
 /** Whether `phrases` is only a list of allergens and substances. */
 export function isBareList(phrases: Sentence): boolean {
@@ -31,7 +32,11 @@ export function isBareList(phrases: Sentence): boolean {
 
 function isWrapped(phrases: Sentence): boolean {
   const lastKind = phrases[phrases.length - 1]?.kind;
-  return CONTINUATIONS.has(lastKind) || lastKind === "comma";
+  if (CONTINUATIONS.has(lastKind)) return true;
+  // "We cannot guarantee that it is" above "nut free" must not leave a claim on its own line.
+  const tail = phrases.slice(-MAX_WRAPPED_PHRASES);
+  const isUnfinished = lastKind === "filler" || lastKind === "negation" || lastKind === "doubt";
+  return isUnfinished && hasKind(tail, "negation", "doubt") && !hasKind(tail, "allergen");
 }
 
 function splitLines(phrases: readonly Phrase[]): Line[] {
@@ -64,21 +69,30 @@ export function findHeadingMarker(phrases: Sentence): Phrase | null {
   return phrases[phrases.length - 1].kind === "colon" ? { ...marker, kind: "freeList" } : null;
 }
 
-function isListUnder(heading: Phrase, phrases: Sentence): boolean {
-  if (heading.kind === "freeList") return isBareList(phrases);
-  return phrases.every(({ kind }) => LIST_PARTS.has(kind) || kind === "unknown");
+/** Whether `phrases` is an item of the list that `heading` begins, or a row such as "Milk: no". */
+function isListItem(heading: Phrase, phrases: Sentence): boolean {
+  if (heading.kind !== "freeList") {
+    return phrases.every(({ kind }) => LIST_PARTS.has(kind) || kind === "unknown");
+  }
+  const separatorIndex = phrases.findIndex(({ kind }) => kind === "colon" || kind === "dash");
+  if (separatorIndex < 0) return isBareList(phrases);
+  const answer = phrases.slice(separatorIndex + 1);
+  return isBareList(phrases.slice(0, separatorIndex)) && !hasKind(answer, "allergen", "trace");
 }
 
-/** Splits `phrases` into sentences, and prefixes each list line with its heading's marker. */
+/** Splits `phrases` into sentences, and prefixes each list item with its heading's marker. */
 export function splitSentences(phrases: readonly Phrase[], titleMarker: Phrase | null): Sentence[] {
   const sentences: Sentence[] = [];
   let heading = titleMarker;
   for (const line of splitLines(phrases)) {
-    if (heading && isListUnder(heading, line.phrases)) {
-      sentences.push([heading, ...line.phrases]);
+    if (heading && isListItem(heading, line.phrases)) {
+      sentences.push([heading, { ...heading, kind: "colon" }, ...line.phrases]);
     } else {
       sentences.push(line.phrases);
-      heading = findHeadingMarker(line.phrases);
+      // A section title outlasts lines such as "Vegan: yes", but not another statement.
+      const keepsTitle =
+        heading === titleMarker && !hasKind(line.phrases, "contains", "trace", "heading");
+      heading = findHeadingMarker(line.phrases) ?? (keepsTitle ? titleMarker : null);
     }
     if (line.isTerminated && heading !== titleMarker) heading = null;
   }

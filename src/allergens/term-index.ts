@@ -18,6 +18,7 @@ export interface Term {
   meaning: TermMeaning;
   hasOpenEnd: boolean;
   isWholeItem: boolean;
+  isSeparateWords: boolean;
 }
 
 /** Terms grouped by `getBucketKey` of their first two characters. */
@@ -29,6 +30,8 @@ export interface TermIndex {
   wordTerms: TermBuckets;
   /** Terms that may begin anywhere in a word. */
   stemTerms: TermBuckets;
+  /** Terms whose misspellings match. */
+  typoTerms: Term[];
 }
 
 const TERM_ROLES = ["names", "sources", "foods"] as const;
@@ -73,13 +76,19 @@ export function expandPatterns(patterns: TermPatterns): string[] {
 
 function addTerms(index: TermIndex, patterns: TermPatterns, meaning: TermMeaning): void {
   for (const pattern of expandPatterns(patterns)) {
-    const hasOpenStart = pattern[0] === "*";
-    const isWholeItem = pattern[0] === "=";
+    const prefix = pattern[0];
+    const hasPrefix = prefix === "*" || prefix === "=" || prefix === "~";
     const hasOpenEnd = pattern[pattern.length - 1] === "*";
-    const text = pattern.slice(hasOpenStart || isWholeItem ? 1 : 0, hasOpenEnd ? -1 : undefined);
-    const buckets = hasOpenStart ? index.stemTerms : index.wordTerms;
+    const isSeparateWords = pattern.includes("_");
+    const body = pattern.slice(hasPrefix ? 1 : 0, hasOpenEnd ? -1 : undefined);
+    const text = isSeparateWords ? body.replace("_", "") : body;
+    const term = { text, meaning, hasOpenEnd, isWholeItem: prefix === "=", isSeparateWords };
+    if (prefix === "~") {
+      index.typoTerms.push(term);
+      continue;
+    }
+    const buckets = prefix === "*" ? index.stemTerms : index.wordTerms;
     const key = text.length === 1 ? text.charCodeAt(0) : getBucketKey(text, 0);
-    const term = { text, meaning, hasOpenEnd, isWholeItem };
     const bucket = buckets.get(key);
     if (bucket) bucket.push(term);
     else buckets.set(key, [term]);
@@ -91,7 +100,12 @@ function isMarkerKind(key: string, markers: MarkerTerms): key is keyof MarkerTer
 }
 
 function buildTermIndex({ pluralSuffix, allergens, lookalikes, markers }: TermList): TermIndex {
-  const index: TermIndex = { pluralSuffix, wordTerms: new Map(), stemTerms: new Map() };
+  const index: TermIndex = {
+    pluralSuffix,
+    wordTerms: new Map(),
+    stemTerms: new Map(),
+    typoTerms: [],
+  };
   for (const allergen of ALLERGEN_KEYS) {
     for (const role of TERM_ROLES) {
       addTerms(index, allergens[allergen][role] ?? "", { kind: "allergen", allergen, role });

@@ -6,6 +6,9 @@ import type { AllergenKey } from "@/product/allergen";
  * - `*milch*` also matches inside a word, on each side that has an asterisk.
  * - `anchov{y|ies}` expands to one term per alternative.
  * - `=flour` matches only when it is a whole list item.
+ * - `~wheat` matches misspellings of the word, and not the word itself.
+ * - `ground_nuts` matches only as separate words.
+ * - A semicolon matches a comma.
  */
 export type TermPatterns = string;
 
@@ -40,8 +43,8 @@ export interface MarkerTerms {
   notAdded: TermPatterns;
   /** "serve with" */
   serving: TermPatterns;
-  /** "vegan": qualifies the adjacent food as free of animal allergens. */
-  plantBased: TermPatterns;
+  /** "see pack": text that gives no information. */
+  placeholder: TermPatterns;
   /** "and" */
   conjunction: TermPatterns;
   /** "or", "nor" */

@@ -44,6 +44,9 @@ const PUNCTUATION_KINDS = new Map<string, PunctuationKind>([
   ["\u2028", "lineBreak"],
 ]);
 
+/** Term patterns are separated by commas, so they write a comma as a semicolon. */
+const FOLDED_PUNCTUATION: Partial<Record<Token["kind"], string>> = { comma: ";", lineBreak: "" };
+
 // Explicit ranges, because Hermes has no Unicode property escapes.
 const WORD =
   "[A-Za-z\\u00ad\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u1fff\\u200b-\\u200d\\u2060\\u3040-\\ud7ff\\ufb00-\\ufb06\\uff21-\\uff5a]+";
@@ -78,7 +81,7 @@ export function tokenize(text: string): Token[] {
     const [source] = match;
     const kind = PUNCTUATION_KINDS.get(source) ?? "word";
     if ((source === "-" || source === "–") && isHyphen(text, match.index)) continue;
-    const folded = kind === "lineBreak" ? "" : foldText(source);
+    const folded = FOLDED_PUNCTUATION[kind] ?? foldText(source);
     if (kind === "word" && folded === "") continue;
     tokens.push({ kind, folded, start: match.index, end: match.index + source.length });
   }

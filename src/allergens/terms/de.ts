@@ -2,17 +2,14 @@ import type { TermList } from "../term-list";
 
 export const GERMAN_TERMS: TermList = {
   pluralSuffix: "",
-  commonWords: `zutaten enthält enthalten kann spuren und mit ohne aus von zucker salz speisesalz wasser
-    milch weizen weizenmehl eier ei sahne käse nüsse erdnüsse haselnüsse mandeln senf sellerie fisch
-    schalenfrüchte krebstiere weichtiere gerste roggen hafer glutenfrei säuerungsmittel gewürze
-    schwefeldioxid lupinen sesam laktose`,
+  commonWords: `zutaten enthält enthalten kann spuren und ohne zucker salz speisesalz wasser milch weizen weizenmehl eier ei sahne käse nüsse erdnüsse haselnüsse mandeln senf sellerie fisch schalenfrüchte krebstiere weichtiere gerste roggen hafer glutenfrei säuerungsmittel gewürze schwefeldioxid lupinen sesam laktose`,
   allergens: {
     gluten: {
       names: `*gluten*, glutenhaltige{|s|m|n|r} getreide{|n|arten|sorten}`,
       sources: `*weizen*, *roggen*, *gerste*, *hafer*, *dinkel*, *grünkern*, *einkorn*, emmer*, uremmer*,
         *kamut*, *khorasan*, *triticale*, *malz*, *mälz*, *graupen*, *bulgur*, *couscous*, *seitan*,
         *grieß*, durum*, graham*, =kleie, *hafer{milch|sahne}*, zöliakie, *ruchmehl*, *weißmehl*,
-        vollkornmehl`,
+        vollkornmehl, ~weizen, ~weizenmehl, ~weizenstärke, ~roggenmehl, ~gerstenmalz, ~haferflocken`,
       foods: `=mehl, mehl typ{|e}, *brot*, *brötchen*, *brösel*, *paniermehl*, *panade*, panier*, *semmel*,
         weckmehl, *nudel*, *teigware*, *spätzle*, *knöpfli*, hörnli, *tortelli*, maultasche*, *keks*,
         *biskuit*, *waffel*, *zwieback*, *gebäck*, *blätterteig*, *mürb{|e}teig*, *hefeteig*, *sauerteig*,
@@ -21,7 +18,7 @@ export const GERMAN_TERMS: TermList = {
     crustaceans: {
       names: `krebstier{|e|en}, krustentier{|e|en}`,
       sources: `*krebs*, *krustentier*, schalentier*, meeresfrücht*, *garnele*, *krabbe*, *hummer*,
-        *languste*, *langustine*, kaisergranat*, *crevette*, *krevette*, gambas, scampi*, seespinne*, krill*`,
+        *languste*, *langustine*, kaisergranat*, *crevette*, *krevette*, gambas, scampi*, seespinne*, krill*, weich- und {krebs|krusten}tiere{|n}`,
     },
     eggs: {
       names: `ei, eier, eiern, hühnerei{|er|ern}`,
@@ -43,7 +40,7 @@ export const GERMAN_TERMS: TermList = {
     },
     peanuts: {
       names: `erdn{uss|üsse|üssen}`,
-      sources: `*erdnüss*, *erdnussbutter*, aschanti*, arachis*, spanische nüssli`,
+      sources: `*erdnüss*, *erdnussbutter*, aschanti*, arachis*, spanische nüssli, erd- und {hasel|wal}nüsse{|n}`,
     },
     soy: {
       names: `soja, sojabohne{|n}`,
@@ -55,17 +52,20 @@ export const GERMAN_TERMS: TermList = {
         *la{k|c}talbumin*, *butter{rein|}fett*, *butterschmalz*, *quark*, *topfen*, *schmand*, *kefir*,
         *skyr*, obers, *schlagobers*, ayran, ziger, nidel, *mozzarella*, *parmesan*, *mascarpone*,
         *ricotta*, *gouda*, *edamer*, *emmentaler*, *cheddar*, *camembert*, *gorgonzola*, tilsiter*,
-        appenzeller, greyerzer, sbrinz, limburger, romadur, maasdamer, feta*, {z|tz}a{z|tz}iki, *lactit`,
+        appenzeller, greyerzer, sbrinz, limburger, romadur, maasdamer, feta*, {z|tz}a{z|tz}iki, *lactit, ~milch, ~vollmilch, ~{voll|mager}milchpulver, ~molkenpulver, *mllch*, *miich*`,
       foods: `*butter*, *sahne*, *rahm*, *käse*, *jog{|h}urt*, weiße schokolade, eiscreme`,
     },
     tree_nuts: {
       names: `nuss, nüsse{|n}, schalenfr{ucht|üchte|üchten}, schalenobst, hartschalenobst, baumnüsse{|n}`,
       sources: `*nüss*, *schalenfrücht*, *mandel*, *pistazie*, *kaschu*, pe{k|c}an*, *marzipan*,
-        *{mandel|cashew|haselnuss}{milch|butter}*`,
+        *{mandel|cashew|haselnuss}{milch|butter}*, erd- und {hasel|wal}nüsse{|n}, ~haselnüsse, ~mandeln`,
       foods: `*n{ou|u}gat*, *krokant*`,
     },
-    celery: { names: `sellerie`, sources: `*sel{l|}eri*, zeller` },
-    mustard: { names: `senf`, sources: `*senf*, mostrich` },
+    celery: { names: `sellerie`, sources: `*sel{l|}eri*, zeller, ~sellerie` },
+    mustard: {
+      names: `senf`,
+      sources: `senf*, *senf, *senf{saat|samen|körn|korn|mehl|öl|pulver|soße|sauce|dressing|creme|schrot|schale|extrakt|paste}*, mostrich`,
+    },
     sesame: { names: `sesam, sesamsamen, sesamsaat`, sources: `*sesam*, tahin*` },
     sulphites: {
       names: `sul{f|ph}it{|e|en}, schwefeldioxid`,
@@ -76,7 +76,7 @@ export const GERMAN_TERMS: TermList = {
       names: `weichtier{|e|en}, mollusken`,
       sources: `*weichtier*, schalentier*, meeresfrücht*, *muschel*, *auster*, *tintenfisch*, *kalmar*,
         calama{ri|res}*, sepia*, o{k|c}topus*, krake{|n}, pulpo, schnecke{|n}, schneckenfleisch,
-        *{weinberg|meeres|wellhorn|achat}schnecke*, vongole, seeohr*`,
+        *{weinberg|meeres|wellhorn|achat}schnecke*, vongole, seeohr*, weich- und {krebs|krusten}tiere{|n}`,
     },
   },
   lookalikes: `*buchweizen*, *buchweizengrieß*, *{mais|reis|hirse|polenta}grieß*, *schmalz*, *schäfer*, *johannisbrot*,
@@ -88,7 +88,7 @@ export const GERMAN_TERMS: TermList = {
     *austern{pilz|seitling}*, *muschelnudel*, *{f|m|schl|st}eier*, *meiern, leindotter, *vollei{n|s}*,
     *{erbsen|reis|kartoffel|pflanzen|hanf|mais|bohnen|sonnenblumen|raps|weizen|lupinen|rinder|schweine}eiweiß*,
     {pflanzlich|tierisch}{es|em} eiweiß, *{ammon|ammonium|ammoniak}sulfit*, sulfitlaugen*, *hydrogen,
-    spurenelement*, frei{laufend|lebend|land}*, freier {haltung|natur}, lager, pasta, not`,
+    spurenelement*, frei{laufend|lebend|land}*, freier {haltung|natur}, lager, pasta, not, {vegane|veganer|pflanzliche|pflanzlicher} {butter|sahne|käse|joghurt|mayonnaise}, *cashewapfel*`,
   markers: {
     heading: `zutat{|en}, zutatenliste, zutatenverzeichnis, allergen{|e}, allerg{en|ie|iker}{hinweis|info}*,
       inhaltsstoffe, zusammensetzung, hinweis für allergiker`,
@@ -106,11 +106,11 @@ export const GERMAN_TERMS: TermList = {
     notAdded: `ohne {zusatz|zugabe} von, ohne {zugesetzte|zugesetztes|zugesetzten}, geeignet {für|bei}`,
     serving: `servier{vorschlag|empfehlung|tipp}, verzehrempfehlung, servieren, genießen, {serviert|genossen} werden,
       {passt|schmeckt} {|gut|hervorragend} {zu|mit}`,
-    plantBased: `vegan{|e|er|es}, pflanzliche{|r|s}`,
+    placeholder: `siehe {verpackung|etikett|zutaten|zutatenliste}, keine angabe{|n}, k.a., unbekannt, nicht verfügbar`,
     conjunction: `und, sowie, u.`,
     disjunction: `oder, noch, bzw.`,
     filler: `dieses, das, produkt, ist, sind, sein, von, an, in, auch, natürlich, von natur aus, garantiert,
-      zertifiziert, hergestellt, enthalten, ja, werden, folgende{|n}, u.a., z.b., inkl., einschl.`,
+      zertifiziert, hergestellt, enthalten, ja, werden, folgende{|n}, u.a., z.b., inkl., einschl., vegan, daraus {gewonnene|hergestellte} erzeugnisse, erzeugnisse, einschließlich`,
     substance: `zucker, salz, fett, alkohol, hefe, palmöl, gentechnik, gelatine, geschmacksverstärker,
       {|künstliche|künstlichen} {farbstoffe|farbstoffen|aromen|konservierungsstoffe|konservierungsstoffen},
       zusatzstoffe{|n}`,

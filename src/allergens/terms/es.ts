@@ -2,18 +2,16 @@ import type { TermList } from "../term-list";
 
 export const SPANISH_TERMS: TermList = {
   pluralSuffix: "s",
-  commonWords: `ingredientes contiene contener puede trazas y con sin azúcar sal agua aceite harina leche
-    trigo huevo huevos queso cacahuete cacahuetes maní frutos cáscara apio mostaza pescado crustáceos
-    moluscos sulfitos almendras avellanas nueces almidón polvo alérgenos cebada altramuces`,
+  commonWords: `ingredientes contiene contener puede trazas sin azúcar sal agua aceite harina leche trigo huevo huevos queso cacahuete cacahuetes maní frutos cáscara apio mostaza pescado crustáceos moluscos sulfitos almendras avellanas nueces almidón polvo alérgenos cebada altramuces`,
   allergens: {
     gluten: {
       names: `*gluten*, cereales {que contienen|que contengan|con} gluten, tacc, t.a.c.c{|.}`,
       sources: `*trigo*, centeno, *cebada*, avena, espelta, escanda, escaña, tritordeum, malta, maltead{o|a},
-        sémola, semolín, cuscús, =salvado, {leche|crema} de avena, celíac{o|a}, gofio, candeal`,
+        sémola, semolín, cuscús, =salvado, {leche|crema} de avena, celíac{o|a}, gofio, candeal, ~trigo, ~cebada, ~centeno, cevada`,
       foods: `=harina, harina {integral|de fuerza|leudante|enriquecida|fortificada|000|0000|blanca}, pan, panes,
         panecillo, picatoste, empanad{o|a}, empanizad{o|a}, rebozad{o|a}, =pasta, pasta{|s} alimenticia,
         fideo, macarr{ón|ones}, espagueti, tallar{ín|ines}, lasaña, galleta, galletita, bizcocho, barquillo,
-        oblea, hojaldre, masa madre, cerveza`,
+         hojaldre, masa madre, cerveza`,
     },
     crustaceans: {
       names: `crustáceo`,
@@ -23,7 +21,7 @@ export const SPANISH_TERMS: TermList = {
     },
     eggs: {
       names: `huevo`,
-      sources: `*huevo*, huevina, yema, =clara, {ovo|}albúmina, ovoproducto, liso{z|c}ima`,
+      sources: `*huevo*, huevina, yema, =clara, {ovo|}albúmina, ovoproducto, liso{z|c}ima, ~huevo, uevo, huebo`,
       foods: `ma{y|h}onesa, merengue, al{l|}ioli`,
     },
     fish: {
@@ -37,14 +35,14 @@ export const SPANISH_TERMS: TermList = {
     },
     peanuts: {
       names: `cacah{u|}{e|a}te, maní, maníes`,
-      sources: `*cacahu{e|a}t*, cacagüete, {mantequilla|manteca|crema} de {cacahuete|cacahuate|maní}`,
+      sources: `*cacahu{e|a}t*, cacagüete, {mantequilla|manteca|crema} de {cacahuete|cacahuate|maní}, ~cacahuete`,
     },
     soy: { names: `soja, soya`, sources: `*soja*, {leche|nata|yogur|crema} de so{j|y}a` },
     milk: {
       names: `leche, lácteo, {productos|derivados} lácteos`,
-      sources: `*leche, leche {entera|desnatada|descremada|en polvo}, láctea, *lactosa*, *lactosuero*, suero,
+      sources: `*leche, leche{entera|desnatada}, láctea, *lactosa*, *lactosuero*, suero,
         lacto{albúmina|globulina|proteína}, mazada, cuajada, requesón, mantequilla, parmesano, idiazábal,
-        cabrales, roncal, mahón, mozarela, mozarella, muzzarella, jocoque, cajeta, arequipe, manjar blanco`,
+        cabrales, roncal, mahón, mozarela, mozarella, muzzarella, jocoque, cajeta, arequipe, manjar blanco, ~leche, ~lactosa, ~mantequilla`,
       foods: `nata, =crema, crema {agria|ácida|fresca|pastelera}, =manteca, *queso*, quesito, yogur{|es},
         natilla, besamel, chocolate blanco`,
     },
@@ -52,11 +50,11 @@ export const SPANISH_TERMS: TermList = {
       names: `fruto{|s} seco, fruto{|s} {de|con} cáscara, frutos secos {de|con} cáscara, nueces de árbol`,
       sources: `nuez, nueces, *almendr*, *avellan*, *pistach*, anacardo, marañón, merey, cajú, pacana, pecana,
         alfóncigo, castaña{|s} de {pará|brasil}, mazap{án|anes}, frutas {secas|de cáscara},
-        {leche|mantequilla} de {almendra|avellana|anacardo}`,
+        {leche|mantequilla} de {almendra|avellana|anacardo}, ~almendra, ~avellana`,
       foods: `turr{ón|ones}, guirlache, romesco`,
     },
     celery: { names: `apio`, sources: `apionabo` },
-    mustard: { names: `mostaza`, sources: `*mostaz*` },
+    mustard: { names: `mostaza`, sources: `*mostaz*, ~mostaza` },
     sesame: { names: `sésamo, ajonjolí, {granos|semillas} de sésamo`, sources: `*sésamo*` },
     sulphites: {
       names: `sulfito, {di|bi}óxido de azufre, anhídrido sulfuroso`,
@@ -73,7 +71,7 @@ export const SPANISH_TERMS: TermList = {
   lookalikes: `trigo {sarraceno|negro}, {sémola|malta} de {maíz|arroz}, fideos de arroz, levadura de cerveza,
     {mantequilla|manteca} de {cacao|karité|coco}, {leche|nata} de {coco|arroz}, leche materna,
     {nuez|nueces} {moscada|de coco|de cola|de palma}, yema{|s} de espárrago,
-    caramelo {de|al} sulfito {amónico|cáustico}, pasta, mayo, basa, cod, farina, sole`,
+    caramelo {de|al} sulfito {amónico|cáustico}, pasta, mayo, basa, cod, farina, sole, {nata|mantequilla|queso|mayonesa|leche} {vegetal|vegano|vegana}, {judía|judías} mantequilla, manzana de {cajú|anacardo}`,
   markers: {
     heading: `ingrediente{|s}, alérgeno{|s}, alergia{|s}, composición, información {de|sobre} alérgenos`,
     contains: `contiene{|n}, excepto, salvo, pero`,
@@ -82,19 +80,19 @@ export const SPANISH_TERMS: TermList = {
       manipula{|n}, también {procesa|procesan|se procesa|se procesan}, contaminación, alérgic{o|os|a|as}`,
     doubt: `garantizar, no se garantiza, no garantizamos, no {|es} {apt|recomendad|adecuad}{o|a}, descartar,
       no se {descarta|excluye}`,
-    negation: `no {es|está|son}, casi, prácticamente`,
+    negation: `no {es|está|son}, casi, prácticamente, no {libre de|exento de|sin}`,
     freeList: `libre{|s} de, exent{o|a|os|as} de, no contiene{|n}, ausencia de, {sin|no contiene|libre de} trazas`,
     freePrefix: `sin, no, ningún, ningun{o|a}, ausente, ausencia`,
     freeSuffix: ``,
     notAdded: `sin adición de, sin agregado de, apt{o|a} para {|alérgicos|intolerantes}`,
     serving: `sugerencia{|s} de {presentación|servicio|consumo}, {servir|sirva|sírvase|tomar|ideal|delicioso} con,
       acompañar`,
-    plantBased: `vegan{o|a}, vegetal`,
+    placeholder: `ver {envase|etiqueta}, no disponible, desconocido, sin {información|datos}`,
     conjunction: `y, e`,
     disjunction: `o, u, ni`,
     filler: `este, el, la, los, las, al, producto{|s}, alimento, es, de, del, en, también, naturalmente,
       certificado, garantizado, contener, estar, presente{|s}, presencia, sí, que contiene{|n}, derivados,
-      sus, siguientes`,
+      sus, siguientes, vegano, a base, incluida`,
     substance: `azúcar{|es}, sal, alcohol, conservante, colorante, aditivo, aceite de palma,
       {aromas|colorantes} artificiales`,
   },

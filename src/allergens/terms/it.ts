@@ -2,15 +2,13 @@ import type { TermList } from "../term-list";
 
 export const ITALIAN_TERMS: TermList = {
   pluralSuffix: "",
-  commonWords: `ingredienti contiene contenere può tracce di con senza zucchero acqua olio farina latte
-    frumento uova uovo burro glutine arachidi guscio sedano senape pesce crostacei molluschi soia
-    solfiti nocciole mandorle amido aromi polvere allergeni lupini formaggio`,
+  commonWords: `ingredienti contiene contenere può tracce senza zucchero acqua olio farina latte frumento uova uovo burro glutine arachidi guscio sedano senape pesce crostacei molluschi soia solfiti nocciole mandorle amido aromi polvere allergeni lupini formaggio`,
   allergens: {
     gluten: {
       names: `glutine, cereali {contenenti|con|che contengono} glutine`,
       sources: `*glutin{e|a}, *frument*, grano, grani antichi, granoduro, segal{e|a}, orzo, avena, farro,
         spelta, monococco, dicocco, semol{a|e|ino|ato}, malto, maltat{o|a|i|e}, cuscus, =crusca, cruschello,
-        {latte|crema} {di|d'} avena, celiac{i|o|hia}, manitoba, senatore cappelli`,
+        {latte|crema} {di|d'} avena, celiac{i|o|hia}, manitoba, senatore cappelli, ~frumento, ~glutine, ~semola`,
       foods: `=farina, farina {|di} {|tipo} {0|00}, farina {|di} tipo {1|2}, farina {integrale|bianca},
         pane, pan{grattato|carrè|ettone|doro|atura|ato|ata|ati|ate|ino|ini}, impanat{o|a|i|e}, pan di spagna,
         mollica, =pasta, pasta {sfoglia|frolla|brisée|fresca|secca|all'uovo|alimentare|madre}, sfoglia,
@@ -24,7 +22,7 @@ export const ITALIAN_TERMS: TermList = {
     },
     eggs: {
       names: `uov{o|a}`,
-      sources: `*uov{o|a}, uove, tuorl{o|i}, album{e|i|ina}, ov{o|}albumina, ovoprodott{o|i}, lisozim{a|i}`,
+      sources: `*uov{o|a}, uove, tuorl{o|i}, album{e|i|ina}, ov{o|}albumina, ovoprodott{o|i}, lisozim{a|i}, ~uova`,
       foods: `maionese, mering{a|he}, zaba{i|gl}one, crema pasticc{|i}era`,
     },
     fish: {
@@ -39,25 +37,25 @@ export const ITALIAN_TERMS: TermList = {
     },
     peanuts: {
       names: `arachid{e|i}`,
-      sources: `*arachid*, nocciolin{a|e}, spagnolett{a|e}, burro {di|d'} arachid{e|i}`,
+      sources: `*arachid*, nocciolin{a|e}, spagnolett{a|e}, burro {di|d'} arachid{e|i}, ~arachidi`,
     },
     soy: { names: `soia, soja`, sources: `*soia, soia*, {latte|panna|yogurt} di soia` },
     milk: {
       names: `latte, latticin{o|i}, derivati del latte`,
-      sources: `*latte, latte {intero|scremato|in polvere}, *lattosio*, latticello, lattier{o|i|a}, latte{a|o},
+      sources: `*latte, latte{intero|scremato}, *lattosio*, latticello, lattier{o|i|a}, latte{a|o},
         latto{siero|proteine|albumina|globulina}, sieroprotein{a|e}, siero, casear{i|io|ia|ie}, cagliata,
         caci{o|otta|ocavallo|oricotta}, grana, reggiano, mozzarell{e|ine}, ricotte, scamorz{a|e}, provola,
         stracchino, crescenza, robiola, stracciatella, squacquerone, montasio, castelmagno, bitto, caprino,
-        tom{a|ino|ini}, fontal, primosale, emmenthal, groviera, edamer, lattitolo`,
+        tom{a|ino|ini}, fontal, primosale, emmenthal, groviera, edamer, lattitolo, ~latte, ~lattosio, ~formaggio`,
       foods: `burro, panna, =crema, *formagg*, besciamella, cioccolato bianco`,
     },
     tree_nuts: {
       names: `frutt{a|i} {a|in|con|da|col} guscio, frutta secca {|a guscio|in guscio|con guscio}`,
       sources: `noc{e|i}, *mandorl*, nocciol{a|e|ata|ato}, *pistacchi*, anacard{o|i|io}, acagiù, marzapane,
-        giandui{a|otto|otti}, amaretto, {latte|burro} di {mandorla|mandorle|nocciole|anacardi}`,
+        giandui{a|otto|otti}, amaretto, {latte|burro} di {mandorla|mandorle|nocciole|anacardi}, ~mandorle, nociole`,
       foods: `torron{e|cino|cini}, pralinato`,
     },
-    celery: { names: `sedano`, sources: `*sedano*` },
+    celery: { names: `sedano`, sources: `*sedano*, ~sedano` },
     mustard: { names: `senape`, sources: `senap*, mostarda` },
     sesame: { names: `sesamo, semi di sesamo`, sources: `*sesamo*, giuggiulena` },
     sulphites: {
@@ -76,7 +74,7 @@ export const ITALIAN_TERMS: TermList = {
     burro {di|} {cacao|karité|cocco}, {latte|panna} di {cocco|riso}, latte materno,
     noc{e|i} {moscata|moscate|di cocco|di cola|di burro}, *nuov{o|a}, mandorl{a|e} di albicocca,
     lievito di birra, caramello solfito {ammoniacale|caustico}, solfito ammoniacale,
-    farina, pasta, sole, cod, atta, ale, it, benne`,
+    farina, pasta, sole, cod, atta, ale, it, benne, {panna|burro|formaggio|maionese|latte} {vegetale|vegano|vegana}`,
   markers: {
     heading: `ingredient{e|i}, allergen{e|i}, allergi{a|e}, composizione`,
     contains: `contiene, contengono, tranne, eccetto, ad eccezione, ma`,
@@ -93,12 +91,12 @@ export const ITALIAN_TERMS: TermList = {
     notAdded: `senza {|l'} aggiunta di, adatt{o|a} {a|ai|agli|per}`,
     serving: `suggeriment{o|i} di {presentazione|servizio}, {servire|gustare|ottimo|ottima|ideale} con,
       accompagnare`,
-    plantBased: `vegan{o|a}, vegetale`,
+    placeholder: `vedi {confezione|etichetta}, non disponibil{e|i}, n.d., nessuna informazione`,
     conjunction: `e, ed`,
     disjunction: `o, oppure, né`,
     filler: `questo, il, la, l', prodotto, di, d', del, della, in, anche, naturalmente, garantito,
       certificato, contenere, essere, present{e|i}, presenza, sì, che {contiene|contengono}, derivati,
-      il prodotto è, questo prodotto è, seguenti`,
+      il prodotto è, questo prodotto è, seguenti, vegano, prodotti, a base, incluso`,
     substance: `zuccher{o|i}, sale, alcol, lievito, conservanti, coloranti, additivi, ogm, olio di palma,
       glutammato, polifosfati, {aromi|coloranti} artificiali`,
   },

@@ -2,15 +2,13 @@ import type { TermList } from "../term-list";
 
 export const DUTCH_TERMS: TermList = {
   pluralSuffix: "",
-  commonWords: `ingrediënten bevat bevatten kan sporen van met zonder suiker zout water olie melk tarwe
-    tarwebloem ei eieren noten pinda boter kaas mosterd selderij schaaldieren weekdieren gerst rogge
-    haver glutenvrij zetmeel voedingszuur specerijen sulfiet sesam sesamzaad vis`,
+  commonWords: `ingrediënten bevat bevatten sporen zonder suiker zout water olie melk tarwe tarwebloem ei eieren noten pinda boter kaas mosterd selderij schaaldieren weekdieren gerst rogge haver glutenvrij zetmeel voedingszuur specerijen sulfiet sesam sesamzaad`,
   allergens: {
     gluten: {
       names: `*gluten*, gluten{bevattende|houdende} granen, granen die gluten bevatten`,
       sources: `*tarwe*, *rogge*, *gerst*, *haver*, *spelt*, *kamut*, *khorasan*, eenkoorn*, emmer{koren|meel},
         *mout*, *griesmeel*, gort, *parelgort*, *bulgur*, *couscous*, *seitan*, durum*, =zemelen,
-        *haver{melk|room}*, coeliakie, patentbloem, volkorenmeel`,
+        *haver{melk|room}*, coeliakie, patentbloem, volkorenmeel, ~tarwe, ~tarwebloem, ~tarwemeel, ~tarwezetmeel`,
       foods: `=bloem, =meel, zelfrijzend bakmeel, *brood*, *paneermeel*, *paneerlaag*, gepaneerd*,
         *beschuit*, *biscuit*, *koek*, *wafel*, *deeg*, *desem*, *noedel*, mie, =pasta, vermicelli,
         specul{aa|oo}s*, {peper|kruid}no{ot|ten}*, *crouton*, *bier, bier{gist|beslag}`,
@@ -18,14 +16,14 @@ export const DUTCH_TERMS: TermList = {
     crustaceans: {
       names: `schaaldier{|en}`,
       sources: `*schaaldier*, schaal- en, zeevruchten*, *garna{al|len}*, *kreeft*, *krab*, gamba*, langoest*, scampi*,
-        tra{s|ss}i{|e}, ebi`,
+        tra{s|ss}i{|e}, ebi, week- en schaaldieren`,
       foods: `kroepoek`,
     },
     eggs: {
       names: `ei, eieren, kippenei{|eren}`,
       sources: `eier*, *eieren, *{kippen|kippe|scharrel|heel|kwartel|eenden|uitloop|vol}ei*, {kip|roer}ei,
         *eigeel*, *dooier*, ei{poeder|product|bestanddel|struif|lecithine}*, eiwit, eiwitpoeder, *eieiwit*,
-        *lysozym*, *ovalbumine*, albumine`,
+        *lysozym*, *ovalbumine*, albumine, {scharrel|kippen}el`,
       foods: `*mayonaise*, omelet*`,
     },
     fish: {
@@ -50,16 +48,16 @@ export const DUTCH_TERMS: TermList = {
       sources: `*melk*, *melk{chocolade|eiwit}*, *zuivel*, wei, *wei{poeder|eiwit|permeaat|proteïne|product}*,
         wei{concentraat|derivaat|bestanddel}*, *caseïn*, *kwark*, *wrongel*, hangop, *roomboter*,
         *boter{vet|olie|concentraat}*, *mozzarella*, *mascarpone*, *ricotta*, parmeza{an|anse}*, goudse,
-        edammer, maasdammer, emmentaler*, *cheddar*, feta*`,
+        edammer, maasdammer, emmentaler*, *cheddar*, feta*, ~melk, ~melkpoeder, ~weipoeder`,
       foods: `*boter*, room*, *room, *slagroom*, *kaas*, *kazen*, *yoghurt*, vla, witte chocolade`,
     },
     tree_nuts: {
       names: `noot, noten, schaalvrucht{|en}, dopvruchten, boomnoten`,
-      sources: `*noot*, *noten*, *amandel*, *pistache*, pecan*, *marsepein*, *{amandel|cashew}{melk|boter}*`,
+      sources: `*noot*, *noten*, *amandel*, *pistache*, pecan*, *marsepein*, *{amandel|cashew}{melk|boter}*, ~hazelnoten, ~amandelen`,
       foods: `*noga, *praliné*, bitterkoekje*`,
     },
-    celery: { names: `selder{|ij|ie}`, sources: `*selder*` },
-    mustard: { names: `mosterd`, sources: `*mosterd*, *mostaard*` },
+    celery: { names: `selder{|ij|ie}`, sources: `*selder*, ~selderij` },
+    mustard: { names: `mosterd`, sources: `*mosterd*, *mostaard*, ~mosterd` },
     sesame: { names: `sesam, sesamzaad`, sources: `*sesam*, tahin*` },
     sulphites: {
       names: `sulfiet{|en}, zwaveldioxide`,
@@ -70,7 +68,7 @@ export const DUTCH_TERMS: TermList = {
       names: `weekdier{|en}`,
       sources: `*weekdier*, *schelpdier*, zeevruchten*, *mossel*, *oester*, *inktvis*, *octopus*, *calamar*,
         *{jakobs|jacobs|venus|tapijt}schelp*, coquille*, kokkel*, wulk*, alikruik*, *slak, *slakken,
-        scheermes*, zeekat, sepia*, vongole`,
+        scheermes*, zeekat, sepia*, vongole, week- en schaaldieren`,
     },
   },
   lookalikes: `*{maïs|rijst|rijste}{griesmeel|wafel|noedel|mout}*, *johannesbrood*, *vermout*, smout*,
@@ -79,7 +77,7 @@ export const DUTCH_TERMS: TermList = {
     *{kokos|muskaat|tijger|kola|cola|shea}no{ot|ten}*, *aardamandel*, *oesterzwam*, *koester*, visco*,
     visserij*, *koekkruiden*, *ammoni{a|um}sulfiet*, sulfietammoni{a|ak}*, spoorelement*,
     sporenelement*, *{erwten|rijst|aardappel|tarwe|maïs|varkens|runder|bonen}eiwit*,
-    {plantaardig|dierlijk|gehydrolyseerd} eiwit, vrije uitloop*, emmer, lager, pasta`,
+    {plantaardig|dierlijk|gehydrolyseerd} eiwit, vrije uitloop*, emmer, lager, pasta, {plantaardige|vegan} {boter|room|kaas|yoghurt|mayonaise|melk}`,
   markers: {
     heading: `ingrediënt{|en}, allerge{en|nen}, allerg{ie|enen}{informatie|info|advies|wijzer}, samenstelling`,
     contains: `bevat, behalve, uitgezonderd, maar`,
@@ -94,11 +92,11 @@ export const DUTCH_TERMS: TermList = {
     freeSuffix: `*vrij{|e}`,
     notAdded: `{zonder|geen|bevat geen} toegevoegd{|e}, zonder toevoeging van, geschikt {voor|bij}`,
     serving: `serveer{|tip|suggestie}, serveren, {lekker|heerlijk} {met|bij}`,
-    plantBased: `plantaardig{|e}, veganistisch{|e}`,
+    placeholder: `zie {verpakking|etiket}, onbekend, niet beschikbaar, geen {informatie|gegevens}, n.v.t.`,
     conjunction: `en`,
     disjunction: `of, noch`,
     filler: `dit, het, product, is, zijn, van, ook, van nature, gegarandeerd, gecertificeerd, bevatten,
-      aanwezig, gemaakt, bereid, ja, o.a., dat bevat, volgende`,
+      aanwezig, gemaakt, bereid, ja, o.a., dat bevat, volgende, veganistisch, producten, op basis van, inclusief`,
     substance: `suiker{|s}, zout, vet, alcohol, gist, palmolie, conserveermiddelen, bewaarmiddelen,
       {|kunstmatige} {kleurstoffen|smaakstoffen}`,
   },

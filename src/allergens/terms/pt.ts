@@ -2,14 +2,12 @@ import type { TermList } from "../term-list";
 
 export const PORTUGUESE_TERMS: TermList = {
   pluralSuffix: "s",
-  commonWords: `ingredientes contém conter pode vestígios traços com sem não açúcar sal água óleo farinha
-    leite trigo ovo ovos queijo manteiga amendoim amendoins frutos rija aipo mostarda peixe crustáceos
-    moluscos sulfitos amêndoas avelãs nozes amido pó alergénios alérgicos cevada tremoço`,
+  commonWords: `ingredientes contém conter pode vestígios traços sem não açúcar sal água óleo farinha leite trigo ovo ovos queijo manteiga amendoim amendoins frutos rija aipo mostarda peixe crustáceos moluscos sulfitos amêndoas avelãs nozes amido alergénios alérgicos cevada tremoço`,
   allergens: {
     gluten: {
       names: `*glúten*, glútem, cereais {que contêm|contendo|com} glúten`,
       sources: `*trigo*, centeio, *cevad{a|inha}*, aveia, espelta, malte, maltad{o|a}, sêmola, cuscuz, =farelo,
-        {leite|creme} de aveia, celíac{o|a}, triguilho`,
+        {leite|creme} de aveia, celíac{o|a}, triguilho, ~trigo, ~cevada, ~centeio, ~aveia`,
       foods: `=farinha, farinha {integral|de rosca|tipo 55|tipo 65|t55|t65}, pão, pães, panad{o|a}, empanad{o|a},
         =massa, massa{|s} {alimentícia|folhada|quebrada|mãe|filo}, macarrão, esparguete, espaguete, aletria,
         talharim, lasanha, bolacha, biscoito, tosta, torrada de, cerveja`,
@@ -34,15 +32,15 @@ export const PORTUGUESE_TERMS: TermList = {
     },
     peanuts: {
       names: `amendoi{m|ns}`,
-      sources: `*amendoi{m|n}*, manteiga de amendoim, alcagoita, {g|j}inguba, mancarra`,
+      sources: `*amendoi{m|n}*, manteiga de amendoim, alcagoita, {g|j}inguba, mancarra, ~amendoim`,
       foods: `paçoca`,
     },
     soy: { names: `soja`, sources: `*soja*, {leite|natas|iogurte|creme} de soja` },
     milk: {
       names: `leite, la{c|}ticínio, lácteo, {produtos|derivados} lácteos, derivados {de|do} leite`,
-      sources: `*leite, leite {em pó|integral|gordo|magro|desnatado|condensado}, láctea, leitelho, soro,
+      sources: `*leite, leite{gordo|magro}, láctea, leitelho, soro,
         lacto{soro|ssoro|albumina|globulina|proteína}, coalhada, requeijão, catupiry, parmesão, flamengo,
-        mu{ç|ss|zz}arela, mo{z|zz|ç}arela, ricota, quefir`,
+        mu{ç|ss|zz}arela, mo{z|zz|ç}arela, ricota, quefir, ~leite, ~manteiga`,
       foods: `manteiga, nata, =creme, *queij*, iogurte, chantil{|l}y, molho branco, chocolate branco`,
     },
     tree_nuts: {
@@ -50,11 +48,11 @@ export const PORTUGUESE_TERMS: TermList = {
         frutos de casca, oleaginosas`,
       sources: `noz, nozes, *amêndoa*, avelã, caju, pist{ácio|ache|acho|áchio}, pecã, castanhas,
         castanha{|s} {do pará|do brasil|do maranhão|de caju|de baru}, maçapão, marzipã,
-        {leite|manteiga} de {amêndoa|avelã|caju}`,
+        {leite|manteiga} de {amêndoa|avelã|caju}, ~amêndoa`,
       foods: `nogado, torrone, pralinê`,
     },
     celery: { names: `aipo, salsão`, sources: `aipo-rábano` },
-    mustard: { names: `mostarda`, sources: `*mostard*` },
+    mustard: { names: `mostarda`, sources: `*mostard*, ~mostarda` },
     sesame: { names: `sésamo, ger{g|j}elim, sementes de sésamo`, sources: `*sésamo*, tahine` },
     sulphites: {
       names: `sulfito, dióxido de enxofre, anidrido sulfuroso`,
@@ -71,7 +69,7 @@ export const PORTUGUESE_TERMS: TermList = {
   lookalikes: `trigo {sarraceno|mourisco}, {sêmola|malte|cuscuz} de {milho|arroz|mandioca}, levedura de cerveja,
     manteiga de {cacau|karité|coco}, {feijão|couve|abóbora} manteiga, {leite|nata|natas} de {coco|arroz},
     leite materno, *deleite, noz {moscada|de coco|de cola|de palma}, nata de coco, {sumo|suco|polpa} de caju,
-    caramelo {sulfítico|de sulfito} {|de amónia|de amônia|cáustico}, pasta, cod, farina`,
+    caramelo {sulfítico|de sulfito} {|de amónia|de amônia|cáustico}, pasta, cod, farina, {natas|nata|manteiga|queijo|maionese|leite|creme} {vegetal|vegetais|vegano|vegana}`,
   markers: {
     heading: `ingrediente{|s}, alerg{énio|énios|ênico|ênicos|eno|enos}, alergia{|s}, alérgicos, composição`,
     contains: `contém, exce{|p}to, salvo, mas`,
@@ -79,18 +77,18 @@ export const PORTUGUESE_TERMS: TermList = {
       instalaç{ão|ões}, {numa|em uma|na mesma|em} {linha|unidade}, equipamento{|s}, ambiente que, manipula{|m},
       também {processa|processam}, contaminação, alérgic{os|as} {a|ao|aos}`,
     doubt: `garantir, não {garantimos|se garante}, não {|é} {adequad|recomendad|indicad|apt}{o|a}, impróprio, excluir`,
-    negation: `não {é|está|são}, quase, praticamente`,
+    negation: `não {é|está|são}, quase, praticamente, não {isento de|livre de}`,
     freeList: `isent{o|a|os|as} de, livre{|s} de, não contém, ausência de, {sem|não contém|isento de} vestígios`,
     freePrefix: `sem, não, nenhum{|a}, ausente, zero`,
     freeSuffix: ``,
     notAdded: `sem adição de, {adequado|apto|próprio|indicado} para`,
     serving: `sugest{ão|ões} de {apresentação|consumo|servir}, {servir|sirva|ideal|delicioso} com, acompanh{ar|e}`,
-    plantBased: `vegan{o|a}, vegetal, vegetais`,
+    placeholder: `ver {embalagem|rótulo}, não disponível, desconhecido, sem {informação|dados}`,
     conjunction: `e`,
     disjunction: `ou, nem`,
     filler: `este, o, a, os, as, produto{|s}, este produto é, o produto é, de, do, da, em, no, na, também,
       naturalmente, certificado, garantido, conter, estar, presente{|s}, presença, sim, que contém,
-      derivados, seus, seguintes`,
+      derivados, seus, seguintes, vegano, à base, incluindo`,
     substance: `açúcar{|es}, sal, álcool, conservante, corante, aditivo, óleo de palma,
       {aromas|corantes} artificiais`,
   },
