@@ -34,7 +34,10 @@ function getShownCode(state: DetailsState): DecodedCode | null {
 }
 
 /** Returns the History entry of `code`. An entry from another host is another product's. */
-function findEntry(records: ReadonlyMap<string, ScanRecord>, code: DecodedCode): ScanRecord | null {
+export function findEntry(
+  records: ReadonlyMap<string, ScanRecord>,
+  code: DecodedCode,
+): ScanRecord | null {
   const record = records.get(code.codeId);
   return record?.host === code.host ? record : null;
 }

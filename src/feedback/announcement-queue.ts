@@ -148,6 +148,11 @@ export function createAnnouncementQueue({
       removeTopic(topic);
       playNext();
     },
+    silence(topic) {
+      if (playback?.announcement?.topic === topic) stopPlayback();
+      removeTopic(topic);
+      playNext();
+    },
     readAloud(utterances) {
       stopPlayback();
       startPlayback(null, utterances);

@@ -27,6 +27,8 @@ export interface AnnouncementQueue {
   announce(announcement: Announcement): void;
   /** Removes the waiting announcement with this topic, if there is one. */
   cancel(topic: string): void;
+  /** Like `cancel`, and also stops the announcement with this topic that is being spoken. */
+  silence(topic: string): void;
   /** Speaks a long text by text-to-speech, screen reader or not. Announcements wait for its end. */
   readAloud(utterances: readonly Utterance[]): void;
   stopReading(): void;

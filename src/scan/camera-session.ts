@@ -29,9 +29,15 @@ export interface CameraSession {
 
 export type CameraSessionDependencies = Pick<Services, "camera" | "display" | "system">;
 
+export type CameraProblem = "undetermined" | "denied" | "unavailable";
+
+export function getCameraProblem({ permission, device }: CameraSessionState): CameraProblem | null {
+  if (permission !== "granted") return permission;
+  return device === "unavailable" ? device : null;
+}
+
 export function isCameraActive(state: CameraSessionState): boolean {
-  const isUsable = state.permission === "granted" && state.device !== "unavailable";
-  return isUsable && state.isVisible && !state.isPaused;
+  return getCameraProblem(state) === null && state.isVisible && !state.isPaused;
 }
 
 export function createCameraSession({

@@ -1,5 +1,6 @@
 import type { i18n as I18n } from "i18next";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import { createDetections, type Detection } from "@/detection/detection";
 import type { FrameResult } from "@/detection/detector";
 import type { Feedback } from "@/feedback/feedback";
@@ -14,7 +15,6 @@ import { isTargetStatus } from "./scan-status";
 import { getScanView, type ScanView } from "./scan-view";
 import { createGuidanceAnnouncer } from "./speech/guidance-announcer";
 import { createSearchAnnouncer } from "./speech/search-announcer";
-import { shallow } from "zustand/vanilla/shallow";
 
 /** Timeouts are checked at every frame, and at this interval when frames stop arriving. */
 const STALL_CHECK_INTERVAL_MS = 100;

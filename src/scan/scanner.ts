@@ -49,8 +49,8 @@ export interface Scanner {
   describeView(): void;
   togglePause(): void;
   toggleTorch(): void;
-  /** Call when the user opens History: the next sighting of any code is then a new scan. */
-  endAcquisitions(): void;
+  /** Stops the camera and ends every acquisition, so the next sighting of a code is a new scan. */
+  leaveForHistory(): void;
   /** Runs the model until the returned function is called, which releases all that it holds. */
   connect(): () => void;
 }
@@ -142,8 +142,8 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     reply(utterances);
   }
 
-  /** A screen reader says a control's new label or state itself. */
-  function confirmWithoutScreenReader(text: string): void {
+  /** For changes that a screen reader reports itself, from the focused element. */
+  function speakWithoutScreenReader(text: string): void {
     if (!dependencies.system.getState().isScreenReaderEnabled) reply(createUtterances([text]));
   }
 
@@ -171,8 +171,11 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
   }
 
   function connect(): () => void {
-    const unsubscribeCamera = cameraSession.store.subscribe(({ isVisible }) => {
+    const unsubscribeCamera = cameraSession.store.subscribe(({ isVisible, device }, previous) => {
       if (!isVisible) clearMessage();
+      if (device === "unavailable" && previous.device !== device) {
+        speakWithoutScreenReader(i18n.t("scan.camera.unavailable.title"));
+      }
       loop.update();
     });
     const disconnectCamera = cameraSession.connect();
@@ -209,15 +212,18 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
       beginControlUse();
       const isPaused = !cameraSession.store.getState().isPaused;
       cameraSession.setPaused(isPaused);
-      confirmWithoutScreenReader(i18n.t(isPaused ? "scan.status.paused" : "scan.status.searching"));
+      speakWithoutScreenReader(i18n.t(isPaused ? "scan.status.paused" : "scan.status.searching"));
     },
     toggleTorch() {
       beginControlUse();
       cameraSession.toggleTorch();
       const { isTorchOn } = cameraSession.store.getState();
-      confirmWithoutScreenReader(i18n.t(isTorchOn ? "scan.torchOn" : "scan.torchOff"));
+      speakWithoutScreenReader(i18n.t(isTorchOn ? "scan.torchOn" : "scan.torchOff"));
     },
-    endAcquisitions: acquisitions.endAll,
+    leaveForHistory() {
+      cameraSession.setFocused(false);
+      acquisitions.endAll();
+    },
     connect,
   };
 }

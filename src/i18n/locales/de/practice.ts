@@ -3,7 +3,7 @@ import type { practice as english } from "../en/practice";
 export const practice: typeof english = {
   title: "Üben",
   step: "Schritt {{number}} von {{total}}",
-  play: "Abspielen",
+  play: "Nochmal abspielen",
   stop: "Stopp",
   next: "Weiter",
   previous: "Vorheriger",

@@ -1,7 +1,7 @@
 export const practice = {
   title: "Practice",
   step: "Step {{number}} of {{total}}",
-  play: "Play",
+  play: "Play again",
   stop: "Stop",
   next: "Next",
   previous: "Previous",

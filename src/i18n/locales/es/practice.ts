@@ -3,7 +3,7 @@ import type { practice as english } from "../en/practice";
 export const practice: typeof english = {
   title: "Práctica",
   step: "Paso {{number}} de {{total}}",
-  play: "Escuchar",
+  play: "Repetir",
   stop: "Detener",
   next: "Siguiente",
   previous: "Anterior",

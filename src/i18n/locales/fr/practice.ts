@@ -3,7 +3,7 @@ import type { practice as english } from "../en/practice";
 export const practice: typeof english = {
   title: "Entraînement",
   step: "Étape {{number}} sur {{total}}",
-  play: "Écouter",
+  play: "Rejouer",
   stop: "Arrêter",
   next: "Suivant",
   previous: "Précédent",

@@ -3,7 +3,7 @@ import type { practice as english } from "../en/practice";
 export const practice: typeof english = {
   title: "Esercitazione",
   step: "Passo {{number}} di {{total}}",
-  play: "Ascolta",
+  play: "Riproduci di nuovo",
   stop: "Ferma",
   next: "Avanti",
   previous: "Precedente",

@@ -3,7 +3,7 @@ import type { practice as english } from "../en/practice";
 export const practice: typeof english = {
   title: "Oefenen",
   step: "Stap {{number}} van {{total}}",
-  play: "Afspelen",
+  play: "Opnieuw afspelen",
   stop: "Stop",
   next: "Volgende",
   previous: "Vorige",

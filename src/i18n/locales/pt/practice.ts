@@ -3,7 +3,7 @@ import type { practice as english } from "../en/practice";
 export const practice: typeof english = {
   title: "Treino",
   step: "Passo {{number}} de {{total}}",
-  play: "Ouvir",
+  play: "Repetir",
   stop: "Parar",
   next: "Seguinte",
   previous: "Anterior",

@@ -1,0 +1,73 @@
+import { useEffect, useMemo, useRef } from "react";
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { FocusScope } from "@/components/ui/focus-scope";
+import { useMoveFocus } from "@/components/ui/use-move-focus";
+import { useIsLargeText } from "@/styles/use-large-text";
+import type { Scanner } from "../scanner";
+import { CameraPicture } from "./camera-picture";
+import { DirectionArrow } from "./direction-arrow";
+import { MainAction } from "./main-action";
+import { NavigationButtons } from "./navigation-buttons";
+import { ScanControls, TorchSwitch } from "./scan-controls";
+import { OverlayLayout, ScrollingLayout } from "./scan-layouts";
+import { ScanResults } from "./scan-results";
+import { StatusLine } from "./status-line";
+
+/** On a shorter screen, the two panels would leave no room for a product's warnings. */
+const MIN_OVERLAY_HEIGHT = 640;
+
+/** Makes "Double tap to open details" true without a screen reader too. */
+function DoubleTapArea({ onDoubleTap }: { onDoubleTap(): void }) {
+  const gesture = useMemo(
+    () => Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(onDoubleTap).withTestId("double-tap"),
+    [onDoubleTap],
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
+/** Scan with a usable camera. Each part subscribes to the state that it shows. */
+export function ScanPage({ scanner }: { scanner: Scanner }) {
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const moveFocus = useMoveFocus();
+  const statusRef = useRef<View>(null);
+  const openRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const Layout = isLargeText || height < MIN_OVERLAY_HEIGHT ? ScrollingLayout : OverlayLayout;
+
+  useEffect(
+    () =>
+      scanner.accessibility.subscribe(({ openFocusCount }, previous) => {
+        if (openFocusCount === previous.openFocusCount) return;
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+        moveFocus(openRef);
+      }),
+    [moveFocus, scanner],
+  );
+
+  return (
+    <FocusScope initialFocusRef={statusRef}>
+      <View style={styles.fill} onMagicTap={scanner.openDetails}>
+        <Layout
+          picture={<CameraPicture scanner={scanner} />}
+          tapArea={<DoubleTapArea onDoubleTap={scanner.openDetails} />}
+          arrow={<DirectionArrow scanner={scanner} />}
+          navigation={<NavigationButtons scanner={scanner} />}
+          status={<StatusLine ref={statusRef} scanner={scanner} />}
+          results={<ScanResults scanner={scanner} />}
+          mainAction={<MainAction scanner={scanner} openRef={openRef} />}
+          controls={<ScanControls scanner={scanner} />}
+          torch={<TorchSwitch scanner={scanner} />}
+          scrollRef={scrollRef}
+        />
+      </View>
+    </FocusScope>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
