@@ -2,7 +2,9 @@ import { Tokenizer } from "htmlparser2";
 import type { Task } from "./time-slicing";
 
 const CHARACTERS_PER_STEP = 8192;
-const JSON_LD_TYPE_PATTERN = /^\s*application\/ld\+json\b/i;
+/** ASP.NET writes the plus sign as an entity. */
+const JSON_LD_TYPE_PATTERN = /application\/ld(?:\+|&#x2b;|&#43;)json/i;
+const MAX_TYPE_LENGTH = 32;
 
 export interface HtmlPage {
   /** The `lang` attribute of the root element. */
@@ -50,26 +52,38 @@ export function* scanHtmlPage(html: string): Task<HtmlPage> {
         if (blockStart === null) return;
         page.jsonLdBlocks.push(html.slice(blockStart, nameStart - "</".length));
         blockStart = null;
-      },
-      onend() {
-        if (blockStart !== null) page.jsonLdBlocks.push(html.slice(blockStart));
+        isJsonLd = false;
       },
       onattribentity: ignoreToken,
       oncdata: ignoreToken,
       oncomment: ignoreToken,
       ondeclaration: ignoreToken,
+      onend: ignoreToken,
       onprocessinginstruction: ignoreToken,
       onselfclosingtag: ignoreToken,
       ontext: ignoreToken,
       ontextentity: ignoreToken,
     },
   );
+  // Most pages have their data in the head, so the rest is not tokenized.
+  const lastTypeEnd = yield* findLastTypeEnd(html);
   for (let start = 0; start < html.length; start += CHARACTERS_PER_STEP) {
+    if (start > lastTypeEnd && !isJsonLd) break;
     tokenizer.write(html.slice(start, start + CHARACTERS_PER_STEP));
     yield;
   }
-  tokenizer.end();
+  if (blockStart !== null) page.jsonLdBlocks.push(html.slice(blockStart));
   return page;
+}
+
+/** Returns an index past the last mention of the JSON-LD media type, or -1. */
+function* findLastTypeEnd(html: string): Task<number> {
+  for (let end = html.length; end > 0; end -= CHARACTERS_PER_STEP) {
+    yield;
+    const text = html.slice(Math.max(0, end - CHARACTERS_PER_STEP - MAX_TYPE_LENGTH), end);
+    if (JSON_LD_TYPE_PATTERN.test(text)) return end + MAX_TYPE_LENGTH;
+  }
+  return -1;
 }
 
 /** Removes the comment or CDATA wrapper, and the final semicolon, that old templates add. */

@@ -15,11 +15,10 @@ const MAX_TERM_LENGTH = 200;
 
 /** Folds case, accents and separators: `Pack_Size`, `pack size` and `packSize` give `packsize`. */
 export function foldTerm(term: string): string {
-  return term
-    .slice(0, MAX_TERM_LENGTH)
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, "");
+  const text = term.slice(0, MAX_TERM_LENGTH);
+  // `normalize` calls into the system's ICU, which costs more than the rest together.
+  const decomposedText = /[^ -~]/.test(text) ? text.normalize("NFD") : text;
+  return decomposedText.toLowerCase().replace(/[^a-z0-9]+/g, "");
 }
 
 /** Inverts `{ key: [spelling, ...] }` into a map from each folded spelling to its key. */

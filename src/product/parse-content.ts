@@ -13,7 +13,7 @@ import { findProductFields, mapProductJson } from "./product-json";
 import type { Task } from "./time-slicing";
 
 /** Expo's TextDecoder is written in JavaScript. */
-const BYTES_PER_STEP = 8192;
+const BYTES_PER_STEP = 4096;
 /** How far into a body its first tag may be, after a server's warnings. */
 const SNIFF_LENGTH = 1024;
 

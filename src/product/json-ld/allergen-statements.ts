@@ -12,6 +12,8 @@ export type StatedLevel = AllergenLevel | "unstated";
 const LEVELS_IN_READING_ORDER: StatedLevel[] = ["contains", "may_contain", "unstated", "free_from"];
 const CODE_PREFIX_PATTERN = /^.*(?:AllergenTypeCode|LevelOfContainmentCode)[-/#:]|^gs1:/i;
 const MAX_CODE_LENGTH = 256;
+/** Publishers also use the class name, or the singular, as the property. */
+const ALLERGEN_PROPERTIES = ["hasallergen", "allergendetails", "allergen"];
 
 interface Statement {
   /** Null for a code that the app does not know. */
@@ -30,7 +32,9 @@ export interface AllergenStatements {
 
 /** Reads `gs1:hasAllergen`. A doubtful statement never becomes "free from", and is never dropped. */
 export function readAllergenStatements(product: DataNode, language: string): AllergenStatements {
-  const statements = product.getValues("hasallergen").flatMap(readStatements);
+  const statements = ALLERGEN_PROPERTIES.flatMap((name) => product.getValues(name)).flatMap(
+    readStatements,
+  );
   const declaredAllergens = ALLERGEN_KEYS.flatMap((allergen) => {
     const levels = new Set(statements.map((statement) => getDeclaredLevel(statement, allergen)));
     const level = ALLERGEN_LEVELS.find((candidate) => levels.has(candidate));

@@ -73,7 +73,9 @@ export function createDataNode(sources: NodeSource[]): DataNode {
       kind: "node",
       getPropertyNames: () => [...properties.keys()],
       getValues(name) {
-        const values = valuesByName.get(name) ?? (properties.get(name) ?? []).flatMap(readValues);
+        const rawProperties = properties.get(name);
+        if (rawProperties === undefined) return [];
+        const values = valuesByName.get(name) ?? rawProperties.flatMap(readValues);
         valuesByName.set(name, values);
         return values;
       },

@@ -19,7 +19,9 @@ export type LocalizedText = Literal[];
 
 export function getValueText(value: DataValue): LocalizedText {
   if (value.kind === "literal") return value.text.trim() === "" ? [] : [value];
-  return TEXT_PROPERTIES.map((name) => getLiterals(value, name)).find(hasText) ?? [];
+  const names = new Set(value.getPropertyNames());
+  const presentNames = TEXT_PROPERTIES.filter((name) => names.has(name));
+  return presentNames.map((name) => getLiterals(value, name)).find(hasText) ?? [];
 }
 
 /** Returns the text of each named property that has one. */

@@ -34,7 +34,7 @@ export function* mapLinkedProduct(
 
   const textsByKey: TextsByKey = new Map();
   for (const key of SECTION_KEYS) {
-    textsByKey.set(key, readSectionTexts(product, key));
+    textsByKey.set(key, yield* readSectionTexts(product, key));
     yield;
   }
   const mainNames = getInheritedTexts(...NAME_PROPERTIES);

@@ -10,7 +10,12 @@ const PRODUCT_TYPES = new Set(
   milkbuttercreamyogurtcheeseeggssubstitutes wearableproduct clothing footwear`.split(/\s+/),
 );
 /** Properties that make an object without `@type` a product. */
-const PRODUCT_PROPERTIES = new Set(["productname", "hasallergen", "ingredientstatement"]);
+const PRODUCT_PROPERTIES = new Set([
+  "productname",
+  "hasallergen",
+  "allergenstatement",
+  "ingredientstatement",
+]);
 /** Properties that lead from a document's root to what the document is about. */
 const SUBJECT_PROPERTIES = new Set(["@graph", "mainentity", "about", "itemoffered", "object"]);
 /** Properties whose value is another product than the page's own. */

@@ -16,11 +16,13 @@ export function matchIdentity(product: DataNode, codeId: string): IdentityMatch 
   const isGtinCode = codeId.length >= MIN_CERTAIN_GTIN_LENGTH && parseGtin(codeId) !== null;
   const gtins = listGtins(product);
   const urlCodes = listUrlCodes(product);
-  const identifierGroups = isGtinCode
-    ? [gtins, urlCodes.gtins, getNodes(product, "offers").flatMap(listGtins)]
-    : [urlCodes.labelIds];
-  const identifiers = identifierGroups.find((group) => group.length > 0);
-  if (identifiers) {
+  const ownGtins = gtins.length > 0 ? gtins : urlCodes.gtins;
+  let identifiers = isGtinCode ? ownGtins : urlCodes.labelIds;
+  // Shop systems put the GTIN on the offer.
+  if (isGtinCode && ownGtins.length === 0) {
+    identifiers = getNodes(product, "offers").flatMap(listGtins);
+  }
+  if (identifiers.length > 0) {
     return identifiers.some((identifier) => isSameCodeId(identifier, codeId))
       ? "same"
       : "different";

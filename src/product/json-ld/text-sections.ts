@@ -1,6 +1,7 @@
 import { getWording } from "../content-language";
 import type { SectionKey } from "../product-info";
 import { findSectionKey } from "../section-key";
+import type { Task } from "../time-slicing";
 import { readLevel } from "./allergen-statements";
 import { getLiterals, getNodes, type DataNode, type DataValue, type Literal } from "./data-node";
 import {
@@ -43,21 +44,25 @@ export interface SectionTexts {
 }
 
 /** Collects the host's text for one section, in all of its languages. */
-export function readSectionTexts(product: DataNode, key: SectionKey): SectionTexts {
+export function* readSectionTexts(product: DataNode, key: SectionKey): Task<SectionTexts> {
   const valueGroups = SECTION_PROPERTIES[key].map((name) => product.getValues(name));
   const texts = valueGroups.map((values) => values.flatMap(getValueText));
   const values = valueGroups.flat();
   if (key === "ingredients") {
     // The statement is the pack's own text, and the structured list repeats it.
-    const ingredients = texts[0].length > 0 ? [] : sortIngredients(product.getValues("ingredient"));
-    const additives = product.getValues("additive");
-    texts.push(...listIngredientTexts(ingredients), ...additives.map(describeAdditive));
+    const ingredients =
+      texts[0].length > 0 ? [] : yield* sortIngredients(product.getValues("ingredient"));
+    // schema.org's own example uses the class name as the property.
+    const additives = [...product.getValues("additive"), ...product.getValues("additivedetails")];
+    texts.push(...(yield* listIngredientTexts(ingredients)), ...additives.map(describeAdditive));
+    yield;
     values.push(...ingredients, ...additives);
   }
   let isComplete = values.every(
     (value) => value.kind === "literal" || getValueText(value).length > 0,
   );
   for (const property of getNodes(product, "additionalproperty")) {
+    yield;
     if (findPropertySection(property) !== key) continue;
     const text = describeProperty(property, key);
     isComplete &&= text.length > 0;
@@ -116,23 +121,28 @@ function describeAdditive(additive: DataValue): LocalizedText {
   });
 }
 
+/** The full stop keeps "Free from" from extending to the next line. */
 function prefixLiteral(prefix: string, literal: Literal): Literal {
-  return { ...literal, text: `${prefix}: ${literal.text}` };
+  const text = literal.text.trim();
+  return { ...literal, text: `${prefix}: ${text}${text.endsWith(".") ? "" : "."}` };
 }
 
-function sortIngredients(ingredients: DataValue[]): DataValue[] {
-  return ingredients
-    .map((value, index) => {
-      const [sequence] = value.kind === "node" ? getLiterals(value, "ingredientsequence") : [];
-      return { value, position: Number(sequence?.text) || index + 1 };
-    })
-    .sort((left, right) => left.position - right.position)
-    .map(({ value }) => value);
+function* sortIngredients(ingredients: DataValue[]): Task<DataValue[]> {
+  const entries: { value: DataValue; position: number }[] = [];
+  for (const value of ingredients) {
+    yield;
+    const [sequence] = value.kind === "node" ? getLiterals(value, "ingredientsequence") : [];
+    entries.push({ value, position: Number(sequence?.text) || entries.length + 1 });
+  }
+  return entries.sort((left, right) => left.position - right.position).map(({ value }) => value);
 }
 
 /** Each ingredient is its own text, so one that lacks a translation is still shown. */
-function listIngredientTexts(ingredients: DataValue[]): LocalizedText[] {
-  const literals = ingredients.filter((value) => value.kind === "literal").flatMap(getValueText);
-  const nodes = ingredients.filter((value) => value.kind === "node");
-  return [literals, ...nodes.map(getValueText)];
+function* listIngredientTexts(ingredients: DataValue[]): Task<LocalizedText[]> {
+  const texts = [ingredients.filter((value) => value.kind === "literal").flatMap(getValueText)];
+  for (const value of ingredients) {
+    yield;
+    if (value.kind === "node") texts.push(getValueText(value));
+  }
+  return texts;
 }
