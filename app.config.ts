@@ -1,4 +1,4 @@
-// Expo compiles only this file; the hook compiles the TypeScript modules that it imports.
+// oxlint-disable-next-line import/no-unassigned-import -- Expo compiles only this file; tsx compiles its imports.
 import "tsx/cjs";
 import { parseAppVariant } from "./config/app-identity";
 import { createAppConfig } from "./config/create-app-config";

@@ -6,6 +6,9 @@ import { CAMERA_PERMISSION_TEXT } from "./camera-permission-text";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
 import { withDisabledUrlCache } from "./plugins/with-disabled-url-cache";
 
+/** Both stores require a higher number for every upload. */
+const BUILD_NUMBER = 1;
+
 /** 500 products of 100 KB are 50 MB. The rest covers JSON escaping and SQLite's overhead. */
 const ASYNC_STORAGE_SIZE_MB = 200;
 
@@ -75,6 +78,7 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     ),
     ios: {
       ...identity.ios,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSCameraUsageDescription: CAMERA_PERMISSION_TEXT.en,
@@ -88,6 +92,7 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     },
     android: {
       ...identity.android,
+      versionCode: BUILD_NUMBER,
       allowBackup: false,
       permissions: ANDROID_PERMISSIONS.map(getQualifiedPermission),
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map(getQualifiedPermission),

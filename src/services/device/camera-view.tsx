@@ -9,11 +9,10 @@ import {
   type CameraDevice,
   type CameraFrameOutput,
   type CameraRef,
-  type Frame,
 } from "react-native-vision-camera";
 import type { CameraViewProps } from "../services";
 import { createErrorLogger } from "./error-logger";
-import { createFrameWorklet } from "./frame-worklet";
+import { createFrameStream } from "./frame-stream";
 
 /**
  * While another app holds the camera, both platforms wait for it without an error. A user who
@@ -27,20 +26,13 @@ const logTorchError = createErrorLogger("setTorchMode");
 function ignoreDroppedFrame(): void {}
 
 function useDetectorOutput({ isActive, onFrame }: CameraViewProps): CameraFrameOutput {
-  const [frameWorklet, setFrameWorklet] = useState<(frame: Frame) => void>();
+  const [frameStream] = useState(createFrameStream);
   const reportFrame = useEffectEvent(onFrame);
 
   useEffect(() => {
     if (!isActive) return;
-    let isCurrentActivation = true;
-    const worklet = createFrameWorklet((result) => {
-      if (isCurrentActivation) reportFrame(result);
-    });
-    setFrameWorklet(() => worklet);
-    return () => {
-      isCurrentActivation = false;
-    };
-  }, [isActive]);
+    return frameStream.activate((result) => reportFrame(result));
+  }, [frameStream, isActive]);
 
   return useFrameOutput({
     // Range grows with resolution; the detector's work per frame does not.
@@ -48,7 +40,7 @@ function useDetectorOutput({ isActive, onFrame }: CameraViewProps): CameraFrameO
     pixelFormat: "yuv",
     enableCameraMatrixDelivery: true,
     allowDeferredStart: false,
-    onFrame: frameWorklet,
+    onFrame: frameStream.handleFrame,
     onFrameDropped: ignoreDroppedFrame,
   });
 }

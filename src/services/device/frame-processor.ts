@@ -1,6 +1,6 @@
 import type { Frame } from "react-native-vision-camera";
 import { createDetector } from "@/detection/create-detector";
-import type { Detector, FrameResult, LumaFrame } from "@/detection/detector";
+import type { CodeObservation, Detector, FrameResult, LumaFrame } from "@/detection/detector";
 import { getUprightSize, rotateBoxUpright } from "./frame-rotation";
 
 /**
@@ -34,15 +34,20 @@ export function processFrame(frame: Frame, activationId: number): FrameResult {
   const lumaFrame = getLumaFrame(frame);
   const { orientation } = frame;
   const { codes, meanLuma } = detector.detect(lumaFrame);
+
+  function createUprightCode(code: CodeObservation): CodeObservation {
+    return {
+      ...code,
+      trackId: activationId * TRACK_IDS_PER_ACTIVATION + code.trackId,
+      bbox: rotateBoxUpright(code.bbox, lumaFrame, orientation),
+    };
+  }
+
   return {
     ...getUprightSize(lumaFrame, orientation),
     // Only iOS delivers the matrix. Pixels are square, so its first element holds for both axes.
     focalLengthPx: frame.cameraIntrinsicMatrix?.[0] ?? null,
     meanLuma,
-    codes: codes.map((code) => ({
-      ...code,
-      trackId: activationId * TRACK_IDS_PER_ACTIVATION + code.trackId,
-      bbox: rotateBoxUpright(code.bbox, lumaFrame, orientation),
-    })),
+    codes: codes.map(createUprightCode),
   };
 }
