@@ -17,12 +17,13 @@ import { StatusLine } from "./status-line";
 /** On a shorter screen, the two panels would leave no room for a product's warnings. */
 const MIN_OVERLAY_HEIGHT = 640;
 
+function createDoubleTapGesture(onDoubleTap: () => void) {
+  return Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(onDoubleTap).withTestId("double-tap");
+}
+
 /** Makes "Double tap to open details" true without a screen reader too. */
 function DoubleTapArea({ onDoubleTap }: { onDoubleTap(): void }) {
-  const gesture = useMemo(
-    () => Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(onDoubleTap).withTestId("double-tap"),
-    [onDoubleTap],
-  );
+  const gesture = useMemo(() => createDoubleTapGesture(onDoubleTap), [onDoubleTap]);
   return (
     <GestureDetector gesture={gesture}>
       <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />
