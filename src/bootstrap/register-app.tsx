@@ -1,5 +1,5 @@
 /// <reference types="expo/types" />
-// oxlint-disable-next-line import/no-unassigned-import -- Must precede every StyleSheet.create.
+// Must precede every StyleSheet.create.
 import "@/styles/configure-unistyles";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";

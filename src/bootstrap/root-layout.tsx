@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useLayoutEffect } from "react";
 import { UnistylesRuntime } from "react-native-unistyles";
 import { useStore } from "zustand";
+import { CrashScreen } from "@/recovery/crash-screen";
 import { UnreadableSettingsScreen } from "@/recovery/unreadable-settings-screen";
 import { useServices, useSystemState } from "@/services/services-context";
 import { useSetting, useSettingsStore } from "@/settings/settings-context";
@@ -37,6 +38,7 @@ export function RootLayout() {
       {loadState === "unreadable" && <UnreadableSettingsScreen />}
       {loadState === "ready" && (
         <Stack
+          unstable_screenErrorBoundary={CrashScreen}
           screenOptions={{
             headerShown: false,
             animation: isReduceMotionEnabled ? "none" : "default",

@@ -1,4 +1,3 @@
-// oxlint-disable-next-line import/no-unassigned-import -- i18next needs Intl.PluralRules.
 import "./intl-polyfills";
 import { createInstance, type i18n } from "i18next";
 import { LANGUAGES, type Language } from "./language";

@@ -1,4 +1,3 @@
-// oxlint-disable-next-line import/no-unassigned-import -- Hermes lacks the Intl APIs used here.
 import "./intl-polyfills";
 
 const DAY_MS = 86_400_000;

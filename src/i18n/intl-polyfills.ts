@@ -1,4 +1,3 @@
-/* oxlint-disable import/no-unassigned-import -- Polyfills and their locale data install on import. */
 // Hermes lacks these APIs. The forced variants make Node and the browser run the phone's code.
 import "@formatjs/intl-getcanonicallocales/polyfill.js";
 import "@formatjs/intl-locale/polyfill.js";

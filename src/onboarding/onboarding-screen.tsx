@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { FocusScope } from "@/components/ui/focus-scope";
 import { ScrollPage } from "@/components/ui/page-layout";
 import { StepCounter } from "@/components/ui/step-counter";
-import { TopBar } from "@/components/ui/top-bar";
+import { navigateBack, TopBar } from "@/components/ui/top-bar";
 import { useMoveFocus } from "@/components/ui/use-move-focus";
 import { useServices } from "@/services/services-context";
 import { useSettingsStore } from "@/settings/settings-context";
@@ -70,16 +70,16 @@ export function OnboardingScreen() {
     else showStep(newStep);
   }
 
-  function getBackAction() {
-    if (previousStep !== null) return () => showStep(previousStep);
-    return isReplay ? router.back : null;
+  function goBack() {
+    if (previousStep === null) navigateBack();
+    else showStep(previousStep);
   }
 
+  const canGoBack = previousStep !== null || isReplay;
   const isPage = step !== "permission";
   const title = t(`onboarding.${step}.title`);
   const counter = { stepNumber: getStepNumber(step), stepCount: INTRODUCTION_PAGES.length };
   const counterText = t("onboarding.step", counter);
-  const backAction = getBackAction();
 
   const skipButton = (
     <Button
@@ -107,9 +107,9 @@ export function OnboardingScreen() {
     <FocusScope initialFocusRef={titleRef}>
       <ScrollPage
         scrollRef={scrollRef}
-        topBar={<TopBar onBack={backAction} action={isPage && skipButton} />}
+        topBar={<TopBar onBack={canGoBack ? goBack : null} action={isPage && skipButton} />}
         footer={footer}
-        onAccessibilityEscape={backAction ?? undefined}
+        onAccessibilityEscape={canGoBack ? goBack : undefined}
       >
         <Illustration step={step} />
         <View style={styles.text}>

@@ -1,4 +1,3 @@
-/* oxlint-disable import/no-unassigned-import -- These modules register mocks and themes on import. */
 import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
 import "@/styles/configure-unistyles";

@@ -1,1 +1,1 @@
-export { AboutScreen as default } from "@/settings/screens/about-screen";
+export { AboutScreen as default } from "@/settings-screens/about-screen";

@@ -1,1 +1,1 @@
-export { AllergenAlertsScreen as default } from "@/settings/screens/allergen-alerts-screen";
+export { AllergenAlertsScreen as default } from "@/settings-screens/allergen-alerts-screen";

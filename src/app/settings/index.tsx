@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/settings/screens/settings-screen";
+export { SettingsScreen as default } from "@/settings-screens/settings-screen";

@@ -1,1 +1,1 @@
-export { ThemeScreen as default } from "@/settings/screens/theme-screen";
+export { ThemeScreen as default } from "@/settings-screens/theme-screen";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { CardSection } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
 import { capitalizeFirstLetter, formatList } from "@/i18n/formats";
-import { useSetting } from "../settings-context";
+import { useSetting } from "@/settings/settings-context";
 import { LanguageRow, SettingSwitchRow, SpeechRateRow, UnitsRow } from "./setting-rows";
 import { SettingsPage } from "./settings-page";
 

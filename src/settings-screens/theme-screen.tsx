@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ToggleRow } from "@/components/ui/toggle-row";
-import { THEME_OPTIONS } from "../settings";
-import { useSetting, useSettingsStore } from "../settings-context";
+import { THEME_OPTIONS } from "@/settings/settings";
+import { useSetting, useSettingsStore } from "@/settings/settings-context";
 import { SettingsPage } from "./settings-page";
 
 export function ThemeScreen() {

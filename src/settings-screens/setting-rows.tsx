@@ -5,8 +5,8 @@ import { ToggleRow } from "@/components/ui/toggle-row";
 import { useFeedback } from "@/feedback/feedback-context";
 import { formatNumber } from "@/i18n/formats";
 import type { Language } from "@/i18n/language";
-import { LANGUAGE_OPTIONS, SPEECH_RATE_RANGE, UNIT_OPTIONS } from "../settings";
-import { useSetting, useSettingsStore } from "../settings-context";
+import { LANGUAGE_OPTIONS, SPEECH_RATE_RANGE, UNIT_OPTIONS } from "@/settings/settings";
+import { useSetting, useSettingsStore } from "@/settings/settings-context";
 
 /** Each language in its own words, so that a user can leave one that they cannot read. */
 const LANGUAGE_NAMES: Record<Language, string> = {

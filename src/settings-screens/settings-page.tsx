@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
-import { useSettingsStore } from "../settings-context";
+import { useSettingsStore } from "@/settings/settings-context";
 
 /** A screen that changes settings. Its footer reports a failed save. */
 export function SettingsPage({ title, children }: { title: string; children: ReactNode }) {

@@ -4,7 +4,7 @@ import { Card } from "@/components/ui/card";
 import { ToggleRow } from "@/components/ui/toggle-row";
 import { capitalizeFirstLetter } from "@/i18n/formats";
 import { ALLERGEN_KEYS, type AllergenKey } from "@/product/allergen";
-import { useSetting, useSettingsStore } from "../settings-context";
+import { useSetting, useSettingsStore } from "@/settings/settings-context";
 import { SettingsPage } from "./settings-page";
 
 export function AllergenAlertsScreen() {
