@@ -21,8 +21,18 @@ export interface FinderRun {
   contrast: number;
 }
 
-/** The weakest of the four inner swings, relative to the strongest. Blur weakens the rings. */
+export interface RunCriteria {
+  /** Smaller luma swings count as noise. */
+  minSwing: number;
+  /** Luma difference between the two sides of a ring, over the core's swing. */
+  maxAsymmetry: number;
+}
+
+/** The outer ring's swing over the core's. Blur lowers it; a core in a brand colour raises it. */
 const MIN_SWING_RATIO = 0.22;
+const MAX_SWING_RATIO = 2.2;
+/** Swings below this share of a known pattern's contrast are ignored near it. */
+const MIN_SWING_SHARE = 0.3;
 /** Span of the inner ring over that of the outer: 4 / 6, against 1 / 2 for regular stripes. */
 const MIN_RING_SPAN_RATIO = 0.52;
 /** Allowed error of each edge-to-similar-edge distance, in modules. */
@@ -88,6 +98,12 @@ function findCrossing(
   return NaN;
 }
 
+/** The rings' level, unless the core is too weak to cross it clearly. */
+function getCoreLevel(innerRing: number, ringLevel: number, core: number): number {
+  const halfSwing = (core - innerRing) / 2;
+  return halfSwing * halfSwing < (ringLevel - innerRing) ** 2 ? innerRing + halfSwing : ringLevel;
+}
+
 /** Measures the six edges around the five extrema that start at `first`. */
 function measureRun({ data, start, stride, count }: ScanLine, first: number): FinderRun | null {
   const outerLeft = extremumIndices[first];
@@ -98,8 +114,21 @@ function measureRun({ data, start, stride, count }: ScanLine, first: number): Fi
   const rightLevel = (data[outerRight] + data[innerRight]) / 2;
   const reach = (outerRight - outerLeft) / stride / 2;
   const edge1 = findCrossing(data, outerLeft, stride, leftLevel, reach);
-  const edge2 = findCrossing(data, innerLeft, stride, leftLevel, reach);
-  const edge3 = findCrossing(data, innerRight, -stride, rightLevel, reach);
+  const core = data[extremumIndices[first + 2]];
+  const edge2 = findCrossing(
+    data,
+    innerLeft,
+    stride,
+    getCoreLevel(data[innerLeft], leftLevel, core),
+    reach,
+  );
+  const edge3 = findCrossing(
+    data,
+    innerRight,
+    -stride,
+    getCoreLevel(data[innerRight], rightLevel, core),
+    reach,
+  );
   const edge4 = findCrossing(data, outerRight, -stride, rightLevel, reach);
   // Distances between similar edges do not depend on ink spread or the threshold.
   const innerModuleSize = (edge3 - edge1 + edge4 - edge2) / 8;
@@ -119,24 +148,39 @@ function measureRun({ data, start, stride, count }: ScanLine, first: number): Fi
   };
 }
 
-/** Finds finder profiles of both polarities. Luma swings below `minSwing` count as noise. */
-export function findFinderRuns(line: ScanLine, minSwing: number, budget: WorkBudget): FinderRun[] {
+/** For lines near a pattern of known `contrast`, where a shadow or highlight is tolerated. */
+export function getLenientCriteria(contrast: number): RunCriteria {
+  return { minSwing: MIN_SWING_SHARE * contrast, maxAsymmetry: Infinity };
+}
+
+/** Finds finder profiles of both polarities. */
+export function findFinderRuns(
+  line: ScanLine,
+  criteria: RunCriteria,
+  budget: WorkBudget,
+): FinderRun[] {
+  const maxSquaredAsymmetry = criteria.maxAsymmetry ** 2;
   const { data } = line;
   const indices = extremumIndices;
-  const extremumCount = findExtrema(line, minSwing);
+  const extremumCount = findExtrema(line, criteria.minSwing);
   budget.remaining -= WORK_PER_LINE + line.count + WORK_PER_EXTREMUM * extremumCount;
   const runs: FinderRun[] = [];
   for (let first = 0; first + 4 < extremumCount; first++) {
-    const innerSpan = indices[first + 3] - indices[first + 1];
-    if (innerSpan < MIN_RING_SPAN_RATIO * (indices[first + 4] - indices[first])) continue;
-    const innerLeft = data[indices[first + 1]];
-    const innerRight = data[indices[first + 3]];
-    const core = data[indices[first + 2]];
-    const leftRatio = (innerLeft - data[indices[first]]) / (innerLeft - core);
-    const rightRatio = (innerRight - data[indices[first + 4]]) / (innerRight - core);
-    // The core is the widest run, so blur leaves it at least as strong as the rings.
-    if (leftRatio < MIN_SWING_RATIO || leftRatio > 1.5) continue;
-    if (rightRatio < MIN_SWING_RATIO || rightRatio > 1.5) continue;
+    const innerLeftIndex = indices[first + 1];
+    const innerRightIndex = indices[first + 3];
+    const outerSpan = indices[first + 4] - indices[first];
+    if (innerRightIndex - innerLeftIndex < MIN_RING_SPAN_RATIO * outerSpan) continue;
+    const innerLeft = data[innerLeftIndex];
+    const innerRight = data[innerRightIndex];
+    const coreSwing = (innerLeft + innerRight) / 2 - data[indices[first + 2]];
+    const innerAsymmetry = (innerLeft - innerRight) / coreSwing;
+    if (innerAsymmetry * innerAsymmetry > maxSquaredAsymmetry) continue;
+    const outerLeft = data[indices[first]];
+    const outerRight = data[indices[first + 4]];
+    const outerAsymmetry = (outerLeft - outerRight) / coreSwing;
+    if (outerAsymmetry * outerAsymmetry > maxSquaredAsymmetry) continue;
+    const swingRatio = (innerLeft + innerRight - outerLeft - outerRight) / (2 * coreSwing);
+    if (swingRatio < MIN_SWING_RATIO || swingRatio > MAX_SWING_RATIO) continue;
     budget.remaining -= WORK_PER_EDGE_MEASUREMENT;
     const run = measureRun(line, first);
     if (run !== null) runs.push(run);
@@ -144,18 +188,22 @@ export function findFinderRuns(line: ScanLine, minSwing: number, budget: WorkBud
   return runs;
 }
 
-/** Like `findFinderRuns`, from `firstStep` to `lastStep` along the u axis of `basis`. */
+/** Finds profiles near a known `contrast`, between two steps along the u axis of `basis`. */
 export function findFinderRunsAlong(
   context: FrameContext,
   basis: ModuleBasis,
   [firstStep, lastStep]: readonly [number, number],
-  minSwing: number,
+  contrast: number,
 ): FinderRun[] {
   const count = lastStep - firstStep + 1;
   const samples = sampleLattice(context, translateBasis(basis, firstStep, 0), count, 1);
   const data = lineBuffer;
   for (let index = 0; index < count; index++) data[index] = samples[index];
-  const runs = findFinderRuns({ data, start: 0, stride: 1, count }, minSwing, context.budget);
+  const runs = findFinderRuns(
+    { data, start: 0, stride: 1, count },
+    getLenientCriteria(contrast),
+    context.budget,
+  );
   for (const run of runs) run.center += firstStep;
   return runs;
 }

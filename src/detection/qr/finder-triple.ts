@@ -15,6 +15,8 @@ export interface FinderTriple {
   topRight: Finder;
   bottomLeft: Finder;
   moduleCount: number;
+  /** Correlation with the two timing patterns, from -1 to 1. */
+  timingCorrelation: number;
 }
 
 /** Distance from a finder pattern's centre to the symbol's edge, in modules. */
@@ -24,8 +26,10 @@ export const MAX_MODULE_COUNT = 177;
 const MODULES_PER_VERSION = 4;
 /** Relative error of the module size that a finder pattern gives. */
 const MODULE_SIZE_TOLERANCE = 0.13;
-/** Correlation with the timing patterns, in standard deviations of random modules. */
-const MIN_TIMING_SCORE = 1.4;
+/** Heavy blur lowers a symbol's correlation to this; finders of adjacent symbols give less. */
+const MIN_TIMING_CORRELATION = 0.35;
+/** The finders' distance decides between module counts whose correlations are this close. */
+const DISTANCE_ERROR_WEIGHT = 0.25;
 const TIMING_SEGMENT_LENGTH = 5;
 /** At this distance between opposite finders, measured perspective equals its own noise. */
 const PERSPECTIVE_DIAGONAL_PX = 100;
@@ -65,8 +69,11 @@ function sampleTimingPattern(
   return values;
 }
 
-function getTimingScore(context: FrameContext, triple: FinderTriple): number {
-  const { topLeft, topRight, bottomLeft, moduleCount } = triple;
+function getTimingCorrelation(
+  context: FrameContext,
+  [topLeft, topRight, bottomLeft]: readonly Finder[],
+  moduleCount: number,
+): number {
   const lines = [
     sampleTimingPattern(context, topLeft, topRight, moduleCount),
     sampleTimingPattern(context, transposeBasis(topLeft), transposeBasis(bottomLeft), moduleCount),
@@ -80,8 +87,8 @@ function getTimingScore(context: FrameContext, triple: FinderTriple): number {
       energy += difference * difference;
     }
   }
-  // Neighbouring differences share a sample, which doubles the variance of their sum.
-  return (topLeft.isInverted ? -correlation : correlation) / Math.sqrt(2 * energy);
+  const differenceCount = 2 * (lines[0].length - 1);
+  return (topLeft.isInverted ? -correlation : correlation) / Math.sqrt(differenceCount * energy);
 }
 
 /** Modules between two finders. The geometric mean is exact under perspective. */
@@ -92,8 +99,9 @@ export function getFinderDistance(first: ModuleBasis, second: ModuleBasis): numb
 /** Chooses the module count that the timing patterns confirm; null if they confirm none. */
 export function createFinderTriple(
   context: FrameContext,
-  [topLeft, topRight, bottomLeft]: readonly Finder[],
+  finders: readonly Finder[],
 ): FinderTriple | null {
+  const [topLeft, topRight, bottomLeft] = finders;
   const distance =
     (getFinderDistance(topLeft, topRight) + getFinderDistance(topLeft, bottomLeft)) / 2;
   const tolerance = Math.max(MODULES_PER_VERSION, MODULE_SIZE_TOLERANCE * distance);
@@ -102,11 +110,10 @@ export function createFinderTriple(
   for (let count = MIN_MODULE_COUNT; count <= MAX_MODULE_COUNT; count += MODULES_PER_VERSION) {
     const error = Math.abs(count - 2 * FINDER_INSET - distance);
     if (error > tolerance) continue;
-    const triple = { topLeft, topRight, bottomLeft, moduleCount: count };
-    const timingScore = getTimingScore(context, triple);
-    const score = timingScore - (error / tolerance) ** 2;
-    if (score > bestScore && timingScore > MIN_TIMING_SCORE) {
-      best = triple;
+    const timingCorrelation = getTimingCorrelation(context, finders, count);
+    const score = timingCorrelation - DISTANCE_ERROR_WEIGHT * (error / tolerance) ** 2;
+    if (score > bestScore && timingCorrelation > MIN_TIMING_CORRELATION) {
+      best = { topLeft, topRight, bottomLeft, moduleCount: count, timingCorrelation };
       bestScore = score;
     }
   }
@@ -144,5 +151,5 @@ export function refineTriple(context: FrameContext, estimate: FinderTriple): Fin
   const topRight = topLeft && refineFinder(context, estimate.topRight, isInverted);
   const bottomLeft = topRight && refineFinder(context, estimate.bottomLeft, isInverted);
   if (!topLeft || !topRight || !bottomLeft) return null;
-  return { topLeft, topRight, bottomLeft, moduleCount: estimate.moduleCount };
+  return { ...estimate, topLeft, topRight, bottomLeft };
 }

@@ -23,7 +23,9 @@ const CELL_SIZE = 6;
 /** Larger symbols have gaps between their cells, which bounds the work. */
 const MAX_CELLS_PER_SIDE = 7;
 /** Error of a cell's phase when all its edges agree, in modules. */
-const MIN_PHASE_DEVIATION = 0.08;
+const MIN_PHASE_DEVIATION = 0.05;
+/** Random data alone gives a cell some coherence, so trust must fall steeply with it. */
+const COHERENCE_EXPONENT = 4;
 const WORK_PER_CORRECTION = 280;
 
 function correctAtFinder(warp: SymbolWarp, finder: ModuleBasis, centerU: number, centerV: number) {
@@ -67,7 +69,7 @@ function measurePhase(context: FrameContext, center: ModuleBasis) {
   const coherence = Math.min(1, Math.hypot(cosine, sine) / energy);
   return {
     offset: Math.atan2(sine, cosine) / (2 * Math.PI),
-    variance: (MIN_PHASE_DEVIATION / Math.max(coherence, 0.01)) ** 2,
+    variance: MIN_PHASE_DEVIATION ** 2 / Math.max(coherence, 0.01) ** COHERENCE_EXPONENT,
   };
 }
 
@@ -94,8 +96,12 @@ function listCells(moduleCount: number): { u: number; v: number }[] {
  * Fits the warp to the finders, then to the module grid. A phase is only known modulo one module,
  * so the fit grows outward from the finders, and each cell's prediction comes from nearer cells.
  */
-export function fitWarp(context: FrameContext, triple: FinderTriple): SymbolWarp {
-  const warp = createSymbolWarp(triple);
+export function fitWarp(
+  context: FrameContext,
+  triple: FinderTriple,
+  flexibility: number,
+): SymbolWarp {
+  const warp = createSymbolWarp(triple, flexibility);
   const far = triple.moduleCount - FINDER_INSET;
   correctAtFinder(warp, triple.topLeft, FINDER_INSET, FINDER_INSET);
   correctAtFinder(warp, triple.topRight, far, FINDER_INSET);

@@ -2,7 +2,8 @@ import type { LumaFrame } from "../detector";
 import { getBoundingBox, getQuadCenter } from "../geometry";
 import type { WorkBudget } from "../work-budget";
 import { refineTriple } from "./finder-triple";
-import { MIN_SWING_SHARE, SAMPLES_PER_MODULE } from "./measure-finder";
+import { getLenientCriteria } from "./finder-runs";
+import { SAMPLES_PER_MODULE } from "./measure-finder";
 import { getModuleDistance, getModuleSize } from "./module-basis";
 import { createPlainQr, type PlainQr } from "./plain-qr";
 import { searchRow, type SearchState } from "./row-search";
@@ -29,7 +30,7 @@ function searchNearby(context: FrameContext, previous: PlainQr): PlainQr | null 
   const left = Math.max(0, Math.floor(box.x - margin));
   const right = Math.min(frame.width, box.x + box.w + margin);
   const stride = Math.max(1, Math.floor(moduleSize / SAMPLES_PER_MODULE));
-  const minSwing = MIN_SWING_SHARE * previous.topLeft.contrast;
+  const criteria = getLenientCriteria(previous.topLeft.contrast);
   const state: SearchState = { finders: [], codes: [], excluded: [] };
   // Rows alternate above and below the top-left finder, nearest first.
   for (let index = 0; budget.remaining > 0; index++) {
@@ -37,7 +38,7 @@ function searchNearby(context: FrameContext, previous: PlainQr): PlainQr | null 
     if (distance > margin + box.h / 2) break;
     const y = Math.floor(previous.topLeft.y + (index % 2 === 0 ? distance : -distance));
     if (y < 0 || y >= frame.height || right <= left) continue;
-    searchRow(context, state, { y, left, right, stride, minSwing });
+    searchRow(context, state, { y, left, right, stride, criteria });
     const code = state.codes.find((candidate) => isSameSymbol(previous, candidate));
     if (code !== undefined) return code;
   }

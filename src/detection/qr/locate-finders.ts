@@ -1,52 +1,13 @@
 import type { Quad } from "../geometry";
 import { createHomography, projectPoint, type Homography } from "../homography";
 import { createFinderTriple, FINDER_INSET, type FinderTriple } from "./finder-triple";
-import { scaleBasis, translateBasis, type ModuleBasis } from "./module-basis";
+import { alignFinder } from "./align-finder";
+import type { ModuleBasis } from "./module-basis";
 import { refineFinder, type Finder } from "./refine-finder";
-import { sampleLattice, type FrameContext } from "./sample-lattice";
+import type { FrameContext } from "./sample-lattice";
 
 /** Assumed module counts, likeliest first. Each finds the versions within 12 % of it. */
 const ASSUMED_MODULE_COUNTS = [31, 39, 49, 61];
-/** The coarse search moves a finder by up to this many half modules each way. */
-const MAX_SHIFT = 3;
-const PATCH_RADIUS = MAX_SHIFT + 6;
-const PATCH_SIZE = 2 * PATCH_RADIUS + 1;
-const WORK_PER_COARSE_SEARCH = 2500;
-
-/** Patch index offsets of eight points on the square that is `radius` half modules out. */
-function getRingOffsets(radius: number): number[] {
-  const offsets = [1, PATCH_SIZE - 1, PATCH_SIZE, PATCH_SIZE + 1];
-  return offsets.flatMap((offset) => [radius * offset, -radius * offset]);
-}
-
-const CORE_OFFSETS = getRingOffsets(2);
-const INNER_RING_OFFSETS = getRingOffsets(4);
-const OUTER_RING_OFFSETS = getRingOffsets(6);
-
-/** Moves `estimate` to the half-module position that resembles a finder most. */
-function searchCoarsely(context: FrameContext, estimate: ModuleBasis): ModuleBasis {
-  const halfModules = scaleBasis(estimate, 0.5, 0.5);
-  const origin = translateBasis(halfModules, -PATCH_RADIUS, -PATCH_RADIUS);
-  const patch = sampleLattice(context, origin, PATCH_SIZE, PATCH_SIZE);
-  context.budget.remaining -= WORK_PER_COARSE_SEARCH;
-  let best = estimate;
-  let bestScore = -Infinity;
-  for (let shiftV = -MAX_SHIFT; shiftV <= MAX_SHIFT; shiftV++) {
-    for (let shiftU = -MAX_SHIFT; shiftU <= MAX_SHIFT; shiftU++) {
-      const center = (PATCH_RADIUS + shiftV) * PATCH_SIZE + PATCH_RADIUS + shiftU;
-      let score = 0;
-      for (let index = 0; index < CORE_OFFSETS.length; index++) {
-        score += 2 * patch[center + INNER_RING_OFFSETS[index]];
-        score -= patch[center + CORE_OFFSETS[index]] + patch[center + OUTER_RING_OFFSETS[index]];
-      }
-      if (score > bestScore) {
-        bestScore = score;
-        best = translateBasis(estimate, shiftU / 2, shiftV / 2);
-      }
-    }
-  }
-  return best;
-}
 
 function getBasisAt(homography: Homography, moduleCount: number, u: number, v: number) {
   const { x, y } = projectPoint(homography, u / moduleCount, v / moduleCount);
@@ -87,7 +48,7 @@ export function locateFinders(
   }
   for (const moduleCount of ASSUMED_MODULE_COUNTS) {
     const triple = fitTriple(context, homography, moduleCount, (estimate) =>
-      refineFinder(context, searchCoarsely(context, estimate), false),
+      refineFinder(context, alignFinder(context, estimate, false), false),
     );
     if (triple !== null) return triple;
     if (context.budget.remaining <= 0) break;

@@ -19,10 +19,8 @@ const DIRECTIONS = [2, 6, 0, 4, 1, 5, 3, 7].map((index) => ({
 /** A scratch or a highlight may spoil this many chords. */
 const MAX_MISSING_CHORD_COUNT = 2;
 export const SAMPLES_PER_MODULE = 2.5;
-/** Seven modules each way cover the diagonal of a pattern that is foreshortened by 45°. */
-const CHORD_STEPS = [-18, 18] as const;
-/** Swings below this share of a known pattern's contrast are ignored near it. */
-export const MIN_SWING_SHARE = 0.3;
+/** Ten modules each way cover the diagonal of a pattern that is foreshortened by 65°. */
+const CHORD_STEPS = [-25, 25] as const;
 /** Mean of 1 / r² around a square of half-width 1. */
 const SQUARE_MEAN_INVERSE_RADIUS_SQUARED = 0.5 + 1 / Math.PI;
 const WORK_PER_SHAPE = 600;
@@ -81,13 +79,12 @@ function fitParallelogram(center: Point, radii: Point[]): ModuleBasis | null {
 /** Confirms a candidate in eight directions, and fits its position and axes. */
 export function measureFinder(context: FrameContext, candidate: FinderCandidate): Finder | null {
   const step = candidate.moduleSize / SAMPLES_PER_MODULE;
-  const minSwing = MIN_SWING_SHARE * candidate.contrast;
   const radii: Point[] = [];
   let { x, y } = candidate;
   let missingCount = 0;
   for (const direction of DIRECTIONS) {
     const chord = { x, y, ux: step * direction.x, uy: step * direction.y, vx: 0, vy: 0 };
-    const runs = findFinderRunsAlong(context, chord, CHORD_STEPS, minSwing);
+    const runs = findFinderRunsAlong(context, chord, CHORD_STEPS, candidate.contrast);
     const run = selectCentralRun(runs, candidate.isInverted);
     if (run === undefined) {
       // Most false candidates fail on both diagonals, which come first.

@@ -15,14 +15,16 @@ export interface PlainQrSearch {
  * pixels of each, and a higher threshold, since noise has more room to reach it within a run.
  */
 const PASSES = [
-  { stride: 5, rowSpacing: 24, minSwing: 30 },
-  { stride: 2, rowSpacing: 16, minSwing: 20 },
-  { stride: 1, rowSpacing: 16, minSwing: 14 },
+  { stride: 5, rowSpacing: 48, minSwing: 32 },
+  { stride: 2, rowSpacing: 24, minSwing: 32 },
+  { stride: 1, rowSpacing: 64, minSwing: 16 },
 ];
+/** Halves the work on a shelf. One evenly lit finder of the three leads to the other two. */
+const MAX_ASYMMETRY = 0.3;
 /** Multiples of the golden ratio put each cycle's rows between those of the earlier cycles. */
 const ROW_OFFSET_STEP = 0.618;
 /** A small frame is covered completely by this many cycles, so more would repeat rows. */
-const MAX_CYCLES_PER_FRAME = 8;
+const MAX_CYCLES_PER_FRAME = 13;
 /** Finders without a symbol that the next frame looks at again. */
 const MAX_RETAINED_FINDER_COUNT = 8;
 
@@ -45,7 +47,8 @@ export function createPlainQrSearch(): PlainQrSearch {
       const rowOffset = (0.5 + cycleIndex * ROW_OFFSET_STEP) % 1;
       const y = Math.floor((rowIndex + rowOffset) * rowSpacing);
       if (y < frame.height) {
-        searchRow(context, state, { y, left: 0, right: frame.width, stride, minSwing });
+        const criteria = { minSwing, maxAsymmetry: MAX_ASYMMETRY };
+        searchRow(context, state, { y, left: 0, right: frame.width, stride, criteria });
         rowIndex++;
       } else {
         passIndex++;

@@ -18,8 +18,17 @@ export interface SymbolReading {
 /** Reads successive frames of one symbol; a failed attempt helps the next. */
 export type SymbolReader = (context: FrameContext, finders: FinderTriple) => SymbolReading;
 
-/** Normalization blocks, in modules, used in turn: the best for blur, then for hard shadows. */
-const BLOCK_SIZES = [4, 2];
+/** Each failure moves on to the next: see `createSymbolWarp` and `normalizeModules`. */
+const STRATEGIES = [
+  // A can or a box.
+  { flexibility: 1, blockSize: 5 },
+  // A distant, blurred symbol, where each free parameter adds noise.
+  { flexibility: 0.2, blockSize: 7 },
+  // A hard shadow or a highlight.
+  { flexibility: 1, blockSize: 2 },
+  // A bag or a narrow bottle.
+  { flexibility: 3, blockSize: 4 },
+];
 /** Later frames keep at least the reciprocal of this as their weight in the average. */
 const MAX_AVERAGED_FRAME_COUNT = 6;
 /** A frame that correlates less with the average shows another symbol, or a slipped grid. */
@@ -57,18 +66,15 @@ export function createSymbolReader(): SymbolReader {
   return function readSymbol(context, finders) {
     const { budget } = context;
     const layout = getModuleLayout(finders.moduleCount);
-    const grid = createModuleGrid(finders, fitWarp(context, finders));
+    const { flexibility, blockSize } = STRATEGIES[failureCount % STRATEGIES.length];
+    const grid = createModuleGrid(finders, fitWarp(context, finders, flexibility));
     const samples = sampleModules(context, grid, layout);
-    const normalized = normalizeModules(
-      samples,
-      layout,
-      BLOCK_SIZES[failureCount % BLOCK_SIZES.length],
-    );
-    let payload = decodeModules(deconvolveModules(normalized, layout), layout, budget);
+    const normalized = normalizeModules(samples, layout, blockSize);
+    let payload = decodeModules(deconvolveModules(normalized, layout, budget), layout, budget);
     if (payload === null) {
       average = addToAverage(average, normalized, layout);
       if (average.frameCount > 1) {
-        payload = decodeModules(deconvolveModules(average.values, layout), layout, budget);
+        payload = decodeModules(deconvolveModules(average.values, layout, budget), layout, budget);
       }
     }
     if (payload === null) {

@@ -19,16 +19,16 @@ export interface Finder extends ModuleBasis {
 /** Distance from the centre to the middle of the outer ring, in modules. */
 export const RING_RADIUS = 3;
 /** Each side is probed at its middle and this many modules to either side. */
-const PROBE_SPACING = 1.4;
+const PROBE_SPACING = 1.6;
 const MAX_ITERATION_COUNT = 4;
 /** An iteration that moves no side by more than this many modules is the last. */
-const CONVERGED_OFFSET = 0.12;
+const CONVERGED_OFFSET = 0.08;
 /** A fit that still moves a side by this many modules has not found a ring. */
 const DIVERGED_OFFSET = 0.35;
 /** Luma levels; less is indistinguishable from sensor noise. */
 const MIN_CONTRAST = 5;
-/** The core is wider than the ring, so it keeps at least this share of the ring's contrast. */
-const MIN_CORE_CONTRAST_RATIO = 0.6;
+/** A core printed in a brand colour keeps this share of the ring's contrast. */
+const MIN_CORE_CONTRAST_RATIO = 0.4;
 const WORK_PER_SIDE = 150;
 
 interface SideMeasurement {
@@ -45,19 +45,24 @@ function measureSide(context: FrameContext, basis: ModuleBasis, sign: number): S
   const origin = translateBasis(basis, RING_RADIUS - 1, -PROBE_SPACING);
   const samples = sampleLattice(context, scaleBasis(origin, 0.5, PROBE_SPACING), 5, 3);
   context.budget.remaining -= WORK_PER_SIDE;
-  const offsets = [0, 0, 0];
-  let contrast = 0;
-  for (let probe = 0; probe < 3; probe++) {
-    const index = 5 * probe;
-    const cosine = sign * ((samples[index] + samples[index + 4]) / 2 - samples[index + 2]);
-    const sine = sign * (samples[index + 1] - samples[index + 3]);
-    offsets[probe] = Math.atan2(sine, cosine) / Math.PI;
-    contrast += cosine / 3;
-  }
+  const [first, middle, last] = [0, 5, 10].map((index) => ({
+    cosine: sign * ((samples[index] + samples[index + 4]) / 2 - samples[index + 2]),
+    sine: sign * (samples[index + 1] - samples[index + 3]),
+  }));
+  const cosine = first.cosine + middle.cosine + last.cosine;
+  const sine = first.sine + middle.sine + last.sine;
+  // The sine of the phase difference, which a probe without contrast cannot make large.
+  const phaseDifference =
+    (9 * (last.sine * first.cosine - last.cosine * first.sine)) /
+    (1 +
+      Math.max(
+        cosine * cosine + sine * sine,
+        4.5 * (first.cosine ** 2 + first.sine ** 2 + last.cosine ** 2 + last.sine ** 2),
+      ));
   return {
-    offset: (offsets[0] + offsets[1] + offsets[2]) / 3,
-    slope: (offsets[2] - offsets[0]) / (2 * PROBE_SPACING),
-    contrast,
+    offset: Math.atan2(sine, cosine) / Math.PI,
+    slope: phaseDifference / (2 * Math.PI * PROBE_SPACING),
+    contrast: cosine / 3,
     innerRingLuma: (samples[0] + samples[5] + samples[10]) / 3,
   };
 }

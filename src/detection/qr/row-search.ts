@@ -1,10 +1,17 @@
 import type { BoundingBox } from "../detector";
 import { containsPoint, getBoundingBox } from "../geometry";
-import { findFinderRuns, type FinderRun } from "./finder-runs";
-import { addNeighbours, findTripleAtCorner, isKnownFinder } from "./group-finders";
+import {
+  findFinderRuns,
+  getLenientCriteria,
+  type FinderRun,
+  type RunCriteria,
+} from "./finder-runs";
+import { addNeighbours, FAR_RAYS, isKnownFinder, NEAR_RAYS } from "./cast-rays";
+import { completePair } from "./complete-pair";
+import type { FinderTriple } from "./finder-triple";
+import { findTripleAtCorner, listNeighbours } from "./group-finders";
 import {
   measureFinder,
-  MIN_SWING_SHARE,
   SAMPLES_PER_MODULE,
   selectCentralRun,
   type FinderCandidate,
@@ -28,16 +35,15 @@ export interface SearchRow {
   left: number;
   right: number;
   stride: number;
-  /** Smaller luma swings count as noise. */
-  minSwing: number;
+  criteria: RunCriteria;
 }
 
 /** The column that checks a candidate extends this many modules each way. */
-const COLUMN_REACH = 7;
+const COLUMN_REACH = 9;
 /** Samples for each module below which a profile is indistinguishable from noise. */
 const MIN_MODULE_SAMPLE_COUNT = 1.2;
-/** Rays from a finder, and from the finders that they hit, reach all three of a symbol. */
-const MAX_RAY_ORIGIN_COUNT = 3;
+/** The nearest finder may belong to an adjacent symbol, so the second is tried too. */
+const MAX_PAIR_COUNT = 2;
 const WORK_PER_CANDIDATE = 60;
 
 /** Checks the column through a row's profile, which rejects most text and all bar codes. */
@@ -54,7 +60,7 @@ function checkColumn({ frame, budget }: FrameContext, row: SearchRow, run: Finde
     stride: step * frame.bytesPerRow,
     count: aboveCount + belowCount + 1,
   };
-  const runs = findFinderRuns(line, MIN_SWING_SHARE * run.contrast, budget);
+  const runs = findFinderRuns(line, getLenientCriteria(run.contrast), budget);
   for (const columnRun of runs) columnRun.center -= aboveCount;
   const central = selectCentralRun(runs, run.isInverted);
   if (central === undefined) return null;
@@ -72,33 +78,37 @@ function isExcluded(state: SearchState, x: number, y: number): boolean {
   return state.excluded.some((box) => containsPoint(box, x, y));
 }
 
-/** Moves three of `state.finders` into `state.codes`, if some form a symbol. */
-function extractCode(context: FrameContext, state: SearchState): boolean {
+function addCode(state: SearchState, triple: FinderTriple): void {
+  const code = createPlainQr(triple);
+  state.codes.push(code);
+  state.excluded.push(getBoundingBox(code.corners));
   state.finders = state.finders.filter(({ x, y }) => !isExcluded(state, x, y));
-  if (state.finders.length < 3) return false;
-  for (const corner of state.finders) {
-    const triple = findTripleAtCorner(context, corner, state.finders);
-    if (triple === null) continue;
-    const code = createPlainQr(triple);
-    state.codes.push(code);
-    state.excluded.push(getBoundingBox(code.corners));
-    return true;
-  }
-  return false;
 }
 
-/** Adds a finder, looks for the other two of its symbol, and records the symbol if complete. */
-export function addFinder(context: FrameContext, state: SearchState, finder: Finder): void {
-  const origins = [finder];
-  state.finders.push(finder);
-  if (extractCode(context, state)) return;
-  for (let index = 0; index < origins.length && index < MAX_RAY_ORIGIN_COUNT; index++) {
-    const knownCount = state.finders.length;
-    addNeighbours(context, origins[index], state.finders);
-    if (state.finders.length === knownCount) continue;
-    origins.push(...state.finders.slice(knownCount));
-    if (extractCode(context, state)) return;
+/** The symbol that `finder` forms with two more of `finders`. */
+function findTriple(context: FrameContext, finder: Finder, finders: Finder[]): FinderTriple | null {
+  if (finders.length < 3) return null;
+  for (const corner of [finder, ...listNeighbours(context, finder, finders)]) {
+    const triple = findTripleAtCorner(context, corner, finders);
+    if (triple !== null) return triple;
   }
+  return null;
+}
+
+/** Looks for the other two finders of the symbol that `finder` belongs to, cheapest way first. */
+function findSymbol(context: FrameContext, finder: Finder, finders: Finder[]): FinderTriple | null {
+  let triple = findTriple(context, finder, finders);
+  for (const rays of [NEAR_RAYS, FAR_RAYS]) {
+    if (triple !== null) break;
+    addNeighbours(context, finder, finders, rays);
+    triple = findTriple(context, finder, finders);
+    const neighbours = listNeighbours(context, finder, finders).slice(0, MAX_PAIR_COUNT);
+    for (const neighbour of neighbours) {
+      if (triple === null) addNeighbours(context, neighbour, finders, rays);
+      triple ??= findTriple(context, finder, finders) ?? completePair(context, finder, neighbour);
+    }
+  }
+  return triple;
 }
 
 export function searchRow(context: FrameContext, state: SearchState, row: SearchRow): void {
@@ -109,7 +119,7 @@ export function searchRow(context: FrameContext, state: SearchState, row: Search
     stride: row.stride,
     count: Math.floor((row.right - row.left) / row.stride),
   };
-  for (const run of findFinderRuns(line, row.minSwing, budget)) {
+  for (const run of findFinderRuns(line, row.criteria, budget)) {
     if (budget.remaining <= 0) return;
     if (run.moduleSize < MIN_MODULE_SAMPLE_COUNT) continue;
     budget.remaining -= WORK_PER_CANDIDATE;
@@ -118,6 +128,10 @@ export function searchRow(context: FrameContext, state: SearchState, row: Search
     const { x, y } = candidate;
     if (isExcluded(state, x, y) || isKnownFinder(state.finders, x, y)) continue;
     const finder = measureFinder(context, candidate);
-    if (finder !== null) addFinder(context, state, finder);
+    if (finder === null) continue;
+    state.finders.push(finder);
+    const triple = findSymbol(context, finder, state.finders);
+    if (triple !== null && !isExcluded(state, triple.topLeft.x, triple.topLeft.y))
+      addCode(state, triple);
   }
 }

@@ -26,24 +26,30 @@ export interface SymbolWarp {
  */
 const PRIOR_DEVIATIONS = [0.05, 0.05, 0.05, 0.025, 0.008, 0.02, 0.01, 0.004, 0.004, 0.004];
 const TERM_COUNT = PRIOR_DEVIATIONS.length;
+const AFFINE_TERM_COUNT = 3;
 
 const terms = new Float64Array(TERM_COUNT);
 const gains = new Float64Array(TERM_COUNT);
 
-function createDisplacement(moduleCount: number): Displacement {
+function createDisplacement(moduleCount: number, flexibility: number): Displacement {
   const covariance = new Float64Array(TERM_COUNT * TERM_COUNT);
   PRIOR_DEVIATIONS.forEach((deviation, index) => {
-    covariance[index * (TERM_COUNT + 1)] = (deviation * moduleCount) ** 2;
+    const scale = index < AFFINE_TERM_COUNT ? moduleCount : moduleCount * flexibility;
+    covariance[index * (TERM_COUNT + 1)] = (deviation * scale) ** 2;
   });
   return { coefficients: new Float64Array(TERM_COUNT), covariance };
 }
 
-export function createSymbolWarp(triple: FinderTriple): SymbolWarp {
+/** `flexibility` scales the expected curvature: 0 is a plane, and 1 is a can. */
+export function createSymbolWarp(triple: FinderTriple, flexibility: number): SymbolWarp {
   const { moduleCount } = triple;
   return {
     moduleCount,
     homography: createHomography(getFinderQuad(triple)),
-    displacements: [createDisplacement(moduleCount), createDisplacement(moduleCount)],
+    displacements: [
+      createDisplacement(moduleCount, flexibility),
+      createDisplacement(moduleCount, flexibility),
+    ],
   };
 }
 
