@@ -11,8 +11,10 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ButtonGroup } from "@/components/ui/button-group";
 import { Screen } from "@/components/ui/screen";
+import { StepCounter } from "@/components/ui/step-counter";
 import { navigateBack } from "@/components/ui/top-bar";
 import { useFeedback } from "@/feedback/feedback-context";
+import { joinSentences } from "@/feedback/join-sentences";
 import { useServices } from "@/services/services-context";
 import { useSettingsStore } from "@/settings/settings-context";
 import { useIsLargeText } from "@/styles/use-large-text";
@@ -34,6 +36,8 @@ export function PracticeScreen() {
   const lesson = LESSONS[lessonIndex];
   const remarkKey = useStore(settings, (values) => getSettingsRemarkKey(lesson, values));
   const isLastLesson = lessonIndex === LESSONS.length - 1;
+  const title = t(`practice.lessons.${lesson.name}.title`);
+  const stepText = t("practice.step", { number: lessonIndex + 1, total: LESSONS.length });
 
   useFocusEffect(player.connect);
 
@@ -63,11 +67,13 @@ export function PracticeScreen() {
     >
       {!isLargeText && <LessonIllustration player={player} />}
       <View style={styles.explanation}>
-        <AppText variant="strong" tone="secondaryText">
-          {t("practice.step", { number: lessonIndex + 1, total: LESSONS.length })}
-        </AppText>
-        <AppText role="heading" variant="heading">
-          {t(`practice.lessons.${lesson.name}.title`)}
+        <StepCounter text={stepText} stepNumber={lessonIndex + 1} stepCount={LESSONS.length} />
+        <AppText
+          role="heading"
+          variant="heading"
+          accessibilityLabel={joinSentences([title, stepText])}
+        >
+          {title}
         </AppText>
         <AppText>{t(`practice.lessons.${lesson.name}.text`)}</AppText>
       </View>

@@ -51,6 +51,8 @@ export function createAcquisitionRegistry(
   dependencies: AcquisitionDependencies,
 ): AcquisitionRegistry {
   const entries = new Map<string, Entry>();
+  /** Ended acquisitions whose fetch still runs. */
+  const refreshes = new Map<string, Acquisition>();
   let latest: Acquisition | null = null;
   /** Where `latest` was last decoded. The track stays its own while briefly undecoded. */
   let latestTrackId: number | null = null;
@@ -66,24 +68,41 @@ export function createAcquisitionRegistry(
     return { acquisition: latest, progress: latest.progress };
   }
 
+  /** The fetch behind a saved copy runs on, because it may reveal changed allergens. */
+  function releaseAcquisition(acquisition: Acquisition): void {
+    const { progress, code } = acquisition;
+    const isRefreshing = progress.state === "ready" && progress.source === "savedCopy";
+    const isSuperseded = findAcquisition(code) !== null;
+    if (isRefreshing && !isSuperseded) refreshes.set(getCodeKey(code), acquisition);
+    else acquisition.abort();
+  }
+
   /** The latest fetch runs on, since users lower the phone while they wait for it. */
   function endAcquisition(key: string, { acquisition }: Entry): void {
     entries.delete(key);
-    if (acquisition !== latest) acquisition.abort();
+    if (acquisition !== latest) releaseAcquisition(acquisition);
   }
 
   function setLatest(acquisition: Acquisition): void {
     if (latest && latest !== acquisition) {
       const isSameCode = getCodeKey(latest.code) === getCodeKey(acquisition.code);
       previousProduct = isSameCode ? getOpenableProduct() : null;
-      if (findAcquisition(latest.code) !== latest) latest.abort();
+      if (findAcquisition(latest.code) !== latest) releaseAcquisition(latest);
     }
     latest = acquisition;
   }
 
   function acquireCode(code: DecodedCode, lastSeenMs: number): Acquisition {
-    const acquisition = startAcquisition(code, dependencies);
-    entries.set(getCodeKey(code), { acquisition, lastSeenMs, holdUntilMs: -Infinity });
+    const key = getCodeKey(code);
+    refreshes.get(key)?.abort();
+    const acquisition = startAcquisition(code, {
+      ...dependencies,
+      onProgress(progressed) {
+        refreshes.delete(key);
+        dependencies.onProgress(progressed);
+      },
+    });
+    entries.set(key, { acquisition, lastSeenMs, holdUntilMs: -Infinity });
     return acquisition;
   }
 
@@ -140,6 +159,8 @@ export function createAcquisitionRegistry(
       latest = null;
       previousProduct = null;
       endAll();
+      for (const acquisition of refreshes.values()) acquisition.abort();
+      refreshes.clear();
     },
   };
 }

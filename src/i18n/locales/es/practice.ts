@@ -8,9 +8,9 @@ export const practice: typeof english = {
   next: "Siguiente",
   previous: "Anterior",
   done: "Terminar",
-  soundOff: "El sonido de guía está desactivado: notas los pitidos como vibraciones.",
+  soundOff: "Los sonidos de guía están desactivados: notas los pitidos como vibraciones.",
   allOff:
-    "El sonido de guía y la vibración están desactivados. Activa uno en Ajustes para probarlo.",
+    "Los sonidos de guía y la vibración están desactivados. Activa uno en Ajustes para probarlo.",
   hapticsOff: "La vibración está desactivada. Actívala en Ajustes para probarlo.",
   lessons: {
     side: {

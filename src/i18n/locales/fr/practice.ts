@@ -8,9 +8,9 @@ export const practice: typeof english = {
   next: "Suivant",
   previous: "Précédent",
   done: "Terminer",
-  soundOff: "Le son de guidage est désactivé : les bips sont remplacés par des vibrations.",
+  soundOff: "Les sons de guidage sont désactivés : les bips sont remplacés par des vibrations.",
   allOff:
-    "Le son de guidage et les vibrations sont désactivés. Activez l’un des deux dans les réglages pour essayer.",
+    "Les sons de guidage et les vibrations sont désactivés. Activez l’un des deux dans les réglages pour essayer.",
   hapticsOff: "Les vibrations sont désactivées. Activez-les dans les réglages pour essayer.",
   lessons: {
     side: {

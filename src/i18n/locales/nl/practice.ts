@@ -8,8 +8,9 @@ export const practice: typeof english = {
   next: "Volgende",
   previous: "Vorige",
   done: "Klaar",
-  soundOff: "Het signaalgeluid staat uit, dus je voelt de tikken als trillingen.",
-  allOff: "Signaalgeluid en trillen staan uit. Zet er een aan in Instellingen om dit te proberen.",
+  soundOff: "De geluidssignalen staan uit, dus je voelt de tikken als trillingen.",
+  allOff:
+    "Geluidssignalen en trillen staan uit. Zet er een aan in Instellingen om dit te proberen.",
   hapticsOff: "Trillen staat uit. Zet het aan in Instellingen om dit te voelen.",
   lessons: {
     side: {

@@ -8,9 +8,9 @@ export const practice: typeof english = {
   next: "Seguinte",
   previous: "Anterior",
   done: "Concluir",
-  soundOff: "O som de orientação está desligado: sente os bipes como vibrações.",
+  soundOff: "Os sons de orientação estão desligados: sente os bipes como vibrações.",
   allOff:
-    "O som de orientação e a vibração estão desligados. Ligue um deles nas Definições para experimentar.",
+    "Os sons de orientação e a vibração estão desligados. Ligue um deles nas Definições para experimentar.",
   hapticsOff: "A vibração está desligada. Ligue-a nas Definições para experimentar.",
   lessons: {
     side: {
