@@ -1,4 +1,5 @@
 import type { CategoryKey } from "@/label-format/category";
+import type { WidthClassMm } from "@/label-format/codebook";
 import { SECTION_KEYS } from "@/product/product-info";
 import type { ProductInfo, Section, SectionKey } from "@/product/product-info";
 
@@ -10,7 +11,7 @@ export interface SampleLabel {
   payload: string;
   /** The category in the marker. Null for a plain QR without a marker. */
   markerCategory: CategoryKey | null;
-  widthMm: number;
+  widthMm: WidthClassMm;
 }
 
 export interface SampleProduct extends SampleLabel {

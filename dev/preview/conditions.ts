@@ -1,0 +1,58 @@
+import type { CameraPermission, SystemState } from "@/services/services";
+import type { ContentConditions } from "../fakes/fake-content-client";
+import type { SampleLabelKey } from "../samples/sample-catalog";
+
+/** In `sessionStorage`, so that conditions survive a reload and automation can preset them. */
+export const CONDITIONS_STORAGE_KEY = "packvoice-preview:conditions";
+
+export interface SceneConditions {
+  /** The labelled packs: the first, then its right and left neighbours in turn. */
+  packs: SampleLabelKey[];
+  distanceM: number;
+  /** Position of the first pack's label in the frame. Beyond -1 and 1 it is out of view. */
+  horizontalOffset: number;
+  verticalOffset: number;
+  /** 1 is shop lighting, 0 is no light. */
+  illumination: number;
+}
+
+/** Everything outside the app that the control panel and the browser tests can set. */
+export interface Conditions extends SceneConditions, ContentConditions, SystemState {
+  /** `real` reads the shelf's pixels; `scripted` reports the shelf's geometry. */
+  detector: "real" | "scripted";
+  /** Whether the scripted detector has read the payloads. */
+  isDecoded: boolean;
+  /** `starting` never delivers a frame. `crash` throws once, then becomes `working`. */
+  cameraStatus: "working" | "starting" | "unavailable" | "crash";
+  permission: CameraPermission;
+  /** The user's answer to the system's permission prompt. */
+  permissionAnswer: "granted" | "denied";
+  /** `pending` never settles a call. */
+  storageFailure: "none" | "write" | "read" | "pending";
+  isSoundOn: boolean;
+}
+
+export const DEFAULT_CONDITIONS: Conditions = {
+  packs: ["oats"],
+  distanceM: 1,
+  horizontalOffset: -0.4,
+  verticalOffset: 0,
+  illumination: 1,
+  detector: "real",
+  isDecoded: true,
+  cameraStatus: "working",
+  permission: "undetermined",
+  permissionAnswer: "granted",
+  delayMs: 300,
+  errorKind: null,
+  isRecipeChanged: false,
+  storageFailure: "none",
+  isSoundOn: true,
+  isForeground: true,
+  isScreenReaderEnabled: false,
+  isBoldTextEnabled: false,
+  isReduceMotionEnabled: false,
+  colorScheme: "light",
+  fontScale: 1,
+  localeTags: ["en-GB"],
+};

@@ -1,0 +1,24 @@
+import type { Page } from "@playwright/test";
+import type { AppDriver } from "./app-driver";
+import { launchApp, type LaunchSetup } from "./launch-app";
+import type { Variant } from "./variants";
+
+/** One thing that a screen can show, and how to get there in any language. */
+export interface AppState extends LaunchSetup {
+  /** Kebab case, starting with the screen's name. Used in file names and test titles. */
+  name: string;
+  /** Ends by waiting for something that only this state shows. */
+  runSteps(app: AppDriver): Promise<unknown>;
+}
+
+/** Long enough for layout callbacks and for a list to render its rows. */
+const SETTLE_TIME_MS = 100;
+
+export async function openState(page: Page, state: AppState, variant: Variant): Promise<AppDriver> {
+  const app = await launchApp(page, state, variant);
+  await state.runSteps(app);
+  // A finger leaves no hover state behind.
+  await page.mouse.move(0, 0);
+  await app.advanceTime(SETTLE_TIME_MS);
+  return app;
+}

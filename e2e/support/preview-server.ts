@@ -1,0 +1,52 @@
+import { execFile } from "node:child_process";
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { createServer } from "node:http";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { promisify } from "node:util";
+import sirv from "sirv";
+
+const DEV_DIRECTORY = path.resolve(__dirname, "../../dev");
+
+export interface PreviewServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+async function exportPreview(outputDirectory: string): Promise<void> {
+  await promisify(execFile)(
+    "npx",
+    ["expo", "export", "--platform", "web", "--output-dir", outputDirectory],
+    { cwd: DEV_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+  );
+}
+
+/** Uses the preview at `runningUrl` if given. Otherwise exports it and serves it on loopback. */
+export async function startPreviewServer(runningUrl: string | undefined): Promise<PreviewServer> {
+  if (runningUrl) {
+    await fetch(runningUrl).catch((cause: unknown) => {
+      throw new Error(`No preview answers at "${runningUrl}". Start one with npm run dev.`, {
+        cause,
+      });
+    });
+    return { url: runningUrl, close: async () => {} };
+  }
+
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), "packvoice-preview-"));
+  await exportPreview(outputDirectory);
+  const server = createServer(sirv(outputDirectory, { single: true })).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const address = server.address();
+  if (address === null || typeof address === "string") {
+    throw new Error(`The preview server has no TCP address: ${address}`);
+  }
+  return {
+    url: `http://127.0.0.1:${address.port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}
