@@ -17,7 +17,7 @@ const MAX_TERM_LENGTH = 200;
 export function foldTerm(term: string): string {
   const text = term.slice(0, MAX_TERM_LENGTH);
   // `normalize` calls into the system's ICU, which costs more than the rest together.
-  const decomposedText = /[^ -~]/.test(text) ? text.normalize("NFD") : text;
+  const decomposedText = /[^ -~]/.test(text) ? text.normalize("NFKD") : text;
   return decomposedText.toLowerCase().replace(/[^a-z0-9]+/g, "");
 }
 

@@ -17,7 +17,7 @@ const NEEDS_CLEANING_PATTERN = /[^ -%'-;=-~]| {2}/;
 /** Control, zero-width and direction characters, and soft hyphens, which would hide an allergen. */
 const INVISIBLE_PATTERN =
   // oxlint-disable-next-line no-control-regex -- Matching them is the purpose.
-  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]+/g;
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]+/g;
 
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [createTagPattern("b|strong|i|em|u|span|a|font|sup|sub|small|mark|abbr|img|meta"), ""],
@@ -25,6 +25,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [createTagPattern("p|br|hr|div|ul|ol|li|dl|dt|dd|h[1-6]|table|thead|tbody|tr|section"), "\n"],
   [/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n"],
   [INVISIBLE_PATTERN, ""],
+  // Joiners have a meaning only in emoji, and in scripts from Hebrew onwards.
+  [/(^|[^\u0590-\uffff])[\u200c\u200d]+/g, "$1"],
 ];
 
 /** Returns host text without markup, entities or invisible characters. Line breaks are kept. */

@@ -11,6 +11,10 @@ const UNNAMED_SECTION_KEY = "other";
 /** More than any object of the format has; the rest of a larger object is extra fields. */
 const MAX_FOLDED_KEY_COUNT = 100;
 
+/** Marks an untitled list of traces, which would read as "contains" under the title "Allergens". */
+export const TRACE_LIST_KEY = "traces";
+const TRACE_KEYS = new Set(["maycontain", "traces"]);
+
 export const scalarSchema = z.union([z.string(), z.number().transform(String)]);
 
 const sectionSchema = z.object({
@@ -60,7 +64,8 @@ export function* readSections(
       findSectionKey(fields.key) ??
       findSectionKey(fields.title) ??
       (fields.key.trim() || UNNAMED_SECTION_KEY);
-    const header = { key, title: fields.title };
+    const isUntitledTraceList = fields.title.trim() === "" && TRACE_KEYS.has(foldTerm(fields.key));
+    const header = { key: isUntitledTraceList ? TRACE_LIST_KEY : key, title: fields.title };
     const items: (string | Row)[] = [];
     for (const rawItem of rawItems) {
       yield;

@@ -7,7 +7,7 @@ import { isJsonObject, type JsonObject } from "./json-value";
 import type { ParseContext, ScannedCode } from "./parse-context";
 import { findCategory } from "./product-category";
 import type { ProductInfo, Section } from "./product-info";
-import { foldKeys, readSections, scalarSchema } from "./product-json-sections";
+import { foldKeys, readSections, scalarSchema, TRACE_LIST_KEY } from "./product-json-sections";
 import type { Task } from "./time-slicing";
 import { parseTimestamp } from "./timestamp";
 
@@ -52,9 +52,13 @@ export function* mapProductJson(fields: JsonObject, context: ParseContext): Task
     context.documentLanguage ??
     recogniseLanguage(sections.slice(0, SAMPLED_SECTION_COUNT).flatMap(listTexts));
   const language = knownLanguage ?? context.requestedLanguage;
-  const titles: Record<string, string> = getWording(language).sections;
+  const wording = getWording(language);
+  const titles: Record<string, string> = wording.sections;
   function addTitle<Header extends { key: string; title: string }>(header: Header): Header {
     if (header.title.trim() !== "") return header;
+    if (header.key === TRACE_LIST_KEY) {
+      return { ...header, key: "allergens", title: wording.levels.may_contain };
+    }
     const title = Object.keys(titles).includes(header.key) ? titles[header.key] : header.key;
     return { ...header, title: title.replace(/[_-]/g, " ") };
   }

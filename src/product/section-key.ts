@@ -25,7 +25,7 @@ const KEYS_BY_SPELLING = indexSpellings(SECTION_KEYS, (key) => [
 ]);
 
 /** A list under "Allergen-free" or "Ingredients we never use" names what is absent. */
-const ABSENCE_PATTERN = /free|frei|vrij|without|never|ohne|sans|senza|zonder|^(?:no|sin|sem)/;
+const ABSENCE_PATTERN = /hypo|free|frei|vrij|without|never|ohne|sans|senza|zonder|^(?:no|sin|sem)/;
 
 /** Returns the known section that a host's key or title names, in any spelling, or null. */
 export function findSectionKey(keyOrTitle: string): SectionKey | null {

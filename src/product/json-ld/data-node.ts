@@ -88,7 +88,9 @@ export function createDataNode(sources: NodeSource[]): DataNode {
     return items.flatMap((item): DataValue[] => {
       if (Array.isArray(item)) return readValues({ value: item, language, source });
       if (isJsonObject(item)) return readObject(item, source);
-      if (item === null || typeof item === "boolean") return [];
+      // Templates write `false` for a missing value. `true` says something, but nothing readable.
+      if (item === null || item === false) return [];
+      if (item === true) return [createNode(new Map())];
       return [{ kind: "literal", text: String(item), language }];
     });
   }

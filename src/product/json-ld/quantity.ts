@@ -1,4 +1,5 @@
 import { findLanguage } from "@/i18n/language";
+import { foldTerm } from "../json-value";
 import { getIdentifiers, getLiterals, type DataValue } from "./data-node";
 import { getLocalName } from "./term-scope";
 
@@ -35,7 +36,9 @@ export function formatQuantity(value: DataValue, language: string): string | nul
   if (amount === undefined) return null;
   const [unitCode = ""] = getIdentifiers(value, "unitcode");
   const unit =
-    UNIT_SYMBOLS.get(getLocalName(unitCode)) ?? getLiterals(value, "unittext")[0]?.text ?? unitCode;
+    UNIT_SYMBOLS.get(foldTerm(getLocalName(unitCode))) ??
+    getLiterals(value, "unittext")[0]?.text ??
+    unitCode;
   return `${formatDecimal(amount.text.trim(), language)} ${unit}`.trim();
 }
 

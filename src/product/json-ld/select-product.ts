@@ -5,6 +5,8 @@ import { createDataNode, getLiterals, type DataNode } from "./data-node";
 import type { ProductCandidate } from "./product-candidates";
 import { getOwnCodeId, matchIdentity, type IdentityMatch } from "./product-identity";
 
+const RECIPE_KEY_PATTERN = /ingredient|allergen|additionalProperty/i;
+
 export interface ProductSelection {
   product: DataNode;
   /** The ProductGroup that `product` is a variant of. */
@@ -38,7 +40,7 @@ export function* selectProduct(
   }
   yield;
   const matches = descriptions.filter(({ match }) => match === "same");
-  const selected = matches.length > 0 ? matches : selectUnidentified(descriptions);
+  const selected = matches.length > 0 ? matches : yield* selectUnidentified(descriptions);
   yield;
   const selectedSet = new Set(selected);
   // Plug-ins describe one product in several blocks, under one `@id`.
@@ -53,7 +55,7 @@ export function* selectProduct(
   };
 }
 
-function selectUnidentified(descriptions: Description[]): Description[] {
+function* selectUnidentified(descriptions: Description[]): Task<Description[]> {
   const role = descriptions.some((description) => description.role === "main")
     ? "main"
     : "top_level";
@@ -70,11 +72,13 @@ function selectUnidentified(descriptions: Description[]): Description[] {
   }
   const first = subjects.find(({ name }) => name !== "") ?? subjects[0];
   const others = subjects.filter((subject) => subject !== first);
-  if (first === undefined || !others.every((other) => isSameProduct(other, first))) {
-    throw new ContentError(
-      "no_product",
-      "The response lists several or only related products, and no identifier selects one",
-    );
+  if (first === undefined) {
+    throw new ContentError("no_product", "The response only lists products, and none has the code");
+  }
+  for (const other of others) {
+    yield;
+    if (isSameProduct(other, first)) continue;
+    throw new ContentError("no_product", "The response has several products; none has the code");
   }
   return [first, ...others];
 }
@@ -83,7 +87,16 @@ function isSameProduct(description: Description, product: Description): boolean 
   if (description.ownCodeId !== "" && product.ownCodeId !== "") {
     return description.ownCodeId === product.ownCodeId;
   }
-  return isFragmentOf(description, product) || description.name === product.name;
+  if (isFragmentOf(description, product)) return true;
+  // A shop's theme and its plug-in each describe the product, but so can two recipes of one name.
+  if (description.name !== product.name) return false;
+  const recipes = [description, product].map(serializeRecipe);
+  return recipes.includes("") || recipes[0] === recipes[1];
+}
+
+function serializeRecipe({ source }: Description): string {
+  const entries = Object.entries(source.object).filter(([key]) => RECIPE_KEY_PATTERN.test(key));
+  return entries.length === 0 ? "" : JSON.stringify(entries);
 }
 
 /** Templates also reuse one `@id`, such as `#product`, for different products. */
