@@ -1,5 +1,4 @@
 import type { Language } from "@/i18n/language";
-import type { Clock } from "@/services/clock";
 import type { ContentClient, ContentRequest } from "./content-client";
 import { ContentError } from "./content-error";
 import { parseLanguageTag } from "./content-language";
@@ -7,11 +6,11 @@ import { TIMEOUT_MS } from "./content-limits";
 import { createHttpSession, HttpStatusError, resolveLink, type Fetch } from "./http-session";
 import { parseContent } from "./parse-content";
 import type { ProductInfo } from "./product-info";
-import { runInSlices } from "./time-slicing";
+import { runInSlices, type TimerClock } from "./time-slicing";
 
-export interface HttpContentClientDependencies {
+interface HttpContentClientDependencies {
   fetch: Fetch;
-  clock: Clock;
+  clock: TimerClock;
 }
 
 /** Not Found and Not Acceptable are how a host says that it lacks a language. */
@@ -44,7 +43,7 @@ export function createHttpContentClient(
 }
 
 /** `promise` rejects at the timeout, or when the caller aborts. */
-function createInterruption(clock: Clock, signal: AbortSignal) {
+function createInterruption(clock: TimerClock, signal: AbortSignal) {
   if (signal.aborted) throw new ContentError("aborted", "The request was aborted");
   const disposers: (() => void)[] = [];
   const promise = new Promise<never>((_resolve, reject) => {

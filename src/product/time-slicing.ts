@@ -1,4 +1,9 @@
-import type { Clock } from "@/services/clock";
+/** The part of the services' clock that fetching uses. */
+export interface TimerClock {
+  getElapsedMs(): number;
+  /** Returns a function that cancels the timer. */
+  setTimer(callback: () => void, delayMs: number): () => void;
+}
 
 /** A computation that yields wherever it can be suspended. No step takes more than a few ms. */
 export type Task<Result> = Generator<void, Result, void>;
@@ -9,7 +14,7 @@ const SLICE_MS = 12;
 /** Runs `task`, and lets timers and input run between slices. Stops once `signal` is aborted. */
 export async function runInSlices<Result>(
   task: Task<Result>,
-  clock: Clock,
+  clock: TimerClock,
   signal: Pick<AbortSignal, "aborted">,
 ): Promise<Result> {
   while (!signal.aborted) {
