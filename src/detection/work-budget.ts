@@ -5,3 +5,14 @@
 export interface WorkBudget {
   remaining: number;
 }
+
+/** Runs `stage` on a budget of `work`, then subtracts what it really used from `budget`. */
+export function spendPart(
+  budget: WorkBudget,
+  work: number,
+  stage: (part: WorkBudget) => void,
+): void {
+  const part = { remaining: work };
+  stage(part);
+  budget.remaining -= work - part.remaining;
+}
