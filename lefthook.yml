@@ -6,6 +6,7 @@ pre-commit:
     - name: lint
       glob: "*.{js,mts,ts,tsx}"
       run: npx oxlint {staged_files}
+pre-push:
+  jobs:
     - name: typecheck
-      glob: "*.{ts,tsx}"
       run: npm run typecheck

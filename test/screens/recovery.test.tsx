@@ -15,6 +15,8 @@ async function crashAboutScreen() {
   jest.spyOn(console, "error").mockImplementation(() => {});
   const app = await renderApp({ url: "/settings", system });
   Object.defineProperty(app.model.services, "appVersion", {
+    // Only About reads the property by name; models that spread the services skip it.
+    enumerable: false,
     get() {
       throw new Error("Injected failure of appVersion.");
     },

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, View, type Text } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -24,6 +24,7 @@ export function Dialog({ isVisible, title, onRequestClose, children }: DialogPro
   const isReduceMotionEnabled = useSystemState((system) => system.isReduceMotionEnabled);
   const titleRef = useRef<Text>(null);
   const moveFocus = useMoveFocus();
+  useEffect(() => (isVisible ? moveFocus(titleRef) : undefined), [isVisible, moveFocus]);
   return (
     <Modal
       visible={isVisible}
@@ -32,7 +33,6 @@ export function Dialog({ isVisible, title, onRequestClose, children }: DialogPro
       navigationBarTranslucent
       aria-label={title}
       animationType={isReduceMotionEnabled ? "none" : "fade"}
-      onShow={() => moveFocus(titleRef)}
       onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
