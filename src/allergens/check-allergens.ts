@@ -10,7 +10,10 @@ function getCoverage(
   results: readonly SectionResult[],
 ): AllergenCoverage {
   const hasText = results.some((result) => result.hasInformation);
-  if ((hasText && !language) || results.some((result) => result.isUnsupportedLanguage)) {
+  if (
+    (hasText && product.isLanguageAssumed) ||
+    results.some((result) => result.isUnsupportedLanguage)
+  ) {
     return "unsupported_language";
   }
   const hasUnreadableSection = product.unreadableSections?.some((header) => {
@@ -33,7 +36,8 @@ function getDistinctTerms(findings: readonly TermFinding[]): string[] {
 function mergeFindings(termFindings: readonly TermFinding[]): AllergenFinding[] {
   return ALLERGEN_KEYS.flatMap((allergen) => {
     const candidates = termFindings.filter((finding) => finding.allergen === allergen);
-    const level = ALLERGEN_LEVELS.find((each) => candidates.some((f) => f.level === each));
+    const levels = new Set(candidates.map((finding) => finding.level));
+    const level = ALLERGEN_LEVELS.find((candidate) => levels.has(candidate));
     if (!level) return [];
     const matchedTerms = getDistinctTerms(candidates.filter((finding) => finding.level === level));
     return [{ allergen, level, matchedTerms }];
@@ -45,13 +49,11 @@ export function checkAllergens(product: ProductInfo): AllergenReport {
   const language = findLanguage(product.language);
   const results = product.sections.map((section) => checkSection(section, language));
   const coverage = getCoverage(product, language, results);
+  // Text that could not be checked could contradict a free-from claim.
+  const hasUncheckedText = coverage === "incomplete" || coverage === "unsupported_language";
   const textFindings = results
     .flatMap((result) => result.findings)
-    // Text that was not understood could contradict a free-from claim.
-    .filter(
-      ({ level }) =>
-        level !== "free_from" || coverage === "complete" || coverage === "no_information",
-    );
+    .filter(({ level }) => level !== "free_from" || !hasUncheckedText);
   const declaredFindings = (product.declaredAllergens ?? []).map(({ allergen, level }) => ({
     allergen,
     level,

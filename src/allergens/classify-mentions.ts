@@ -59,7 +59,9 @@ function findReservations(sentence: Sentence): Reservations {
   const index = sentence.findIndex(({ kind }) => kind === "negation" || kind === "doubt");
   const negationIndex = index < 0 ? sentence.length : index;
   const tail = sentence.slice(sentence.map(({ kind }) => kind).lastIndexOf("allergen"));
-  if (hasKind(tail, "doubt")) return { negationIndex, finalReading: "may_contain" };
+  // "May contain traces" refers to the claim; "may contain bones" may not.
+  const isBareTrace = hasKind(tail, "trace") && !hasKind(tail, "unknown");
+  if (isBareTrace || hasKind(tail, "doubt")) return { negationIndex, finalReading: "may_contain" };
   const hasException = hasKind(tail, "contains", "trace", "negation");
   return { negationIndex, finalReading: hasException ? "ignored" : null };
 }
@@ -106,7 +108,9 @@ export function classifyMentions(sentence: Sentence, textRole: TextRole): Mentio
   }
   for (const clause of clauses) {
     const reading = readNegativeAnswer(sentence, clause);
-    if (reading) readings.fill(reading, clause.start, clause.end);
+    if (!reading) continue;
+    const finalReading = reading === "free_from" ? reservations.finalReading : null;
+    readings.fill(finalReading ?? reading, clause.start, clause.end);
   }
 
   const qualifiedFoods = findQualifiedFoods(sentence, claims);

@@ -5,7 +5,9 @@ import { foldText, type Token } from "./tokenize";
 export interface DetectedLanguages {
   /** The term lists to apply. The earlier one decides a word that two of them have. */
   languages: Language[];
-  /** Whether most of the evidence points to a language without a term list. */
+  /** The other term lists, when no word of the text identifies a language. */
+  fallbackLanguages: Language[];
+  /** Whether the declared language, or most of the evidence, is a language without a term list. */
   isUnsupported: boolean;
 }
 
@@ -18,6 +20,11 @@ const UNSUPPORTED_WORDS = new Set(
 );
 /** After folding, the supported languages have no letter in this range. */
 const UNSUPPORTED_LETTER = /[\u00e0-\u03bb\u03bd-\u1fff\u3040-\ud7ff]/;
+
+/** One borrowed word must not displace the declared language. */
+const DECLARED_LANGUAGE_WEIGHT = 1;
+/** One shared word, such as Swedish "salt", does not make an unsupported language checkable. */
+const MIN_WORDS_FOR_UNDECLARED_LANGUAGE = 2;
 
 let languagesByWord: Map<string, Language[]> | null = null;
 
@@ -42,7 +49,9 @@ export function detectLanguages(
   declaredLanguage: Language | null,
 ): DetectedLanguages {
   languagesByWord ??= indexCommonWords();
-  const wordCounts = new Map<Language, number>(declaredLanguage ? [[declaredLanguage, 0]] : []);
+  const wordCounts = new Map<Language, number>(
+    declaredLanguage ? [[declaredLanguage, DECLARED_LANGUAGE_WEIGHT]] : [],
+  );
   let supportedCount = 0;
   let unsupportedCount = 0;
   for (const { kind, folded } of tokens) {
@@ -58,7 +67,13 @@ export function detectLanguages(
       wordCounts.set(language, (wordCounts.get(language) ?? 0) + 1);
     }
   }
+  const isUnsupported = !declaredLanguage || unsupportedCount > supportedCount;
+  if (!declaredLanguage && supportedCount < unsupportedCount + MIN_WORDS_FOR_UNDECLARED_LANGUAGE) {
+    return { languages: [], fallbackLanguages: [], isUnsupported };
+  }
   const languages = [...wordCounts].sort((a, b) => b[1] - a[1]).map(([language]) => language);
-  if (languages.length > 0 && !languages.includes("en")) languages.push("en");
-  return { languages, isUnsupported: unsupportedCount > supportedCount };
+  if (!languages.includes("en")) languages.push("en");
+  const fallbackLanguages =
+    supportedCount === 0 ? LANGUAGES.filter((language) => !languages.includes(language)) : [];
+  return { languages, fallbackLanguages, isUnsupported };
 }

@@ -56,11 +56,13 @@ function findTrailingMarker(sentence: Sentence, clause: PhraseRange): TrailingMa
   };
 }
 
-/** Returns the index of the last "sugar" or "salt" outside brackets, or -1. */
+/** Returns the index of the last list item such as "sugar" or "salt" outside brackets, or -1. */
 function findLastSubstance(sentence: Sentence, depths: readonly number[]): number {
-  let index = sentence.length - 1;
-  while (index >= 0 && (sentence[index].kind !== "substance" || depths[index] > 0)) index -= 1;
-  return index;
+  for (let index = sentence.length - 1; index > 0; index -= 1) {
+    const beginsItem = depths[index] === 0 && sentence[index - 1].kind === "comma";
+    if (beginsItem && sentence[index].kind === "substance") return index;
+  }
+  return -1;
 }
 
 /** German and Dutch put the verb last: "Mit Milch servieren". */

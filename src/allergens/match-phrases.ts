@@ -38,9 +38,13 @@ interface TermMatch {
 }
 
 const OVERLAPPING_KINDS = new Set<PhraseKind>(["allergen", "lookalike", "doubt"]);
+/** A term may join words ("Soja-Milch"), but "pesca da" is not "pescada", nor "mal zu" "Malz". */
+const SHORT_WORD = /^[a-z]{1,2}$/;
+const NO_TERMS: readonly Term[] = [];
 const NO_MEANINGS: readonly AllergenMeaning[] = [];
 /** Suffixes that may follow a whole-word term without a space, as in "eifrei". */
 const ATTACHED_FREE_SUFFIXES = new Set(["frei", "vrij", "free"]);
+const FREE_SUFFIX_LENGTH = 4;
 
 function joinTokens(tokens: readonly Token[]): JoinedText {
   const offsets = [0];
@@ -52,7 +56,7 @@ function isItemBoundary(token: Token | undefined): boolean {
   return token?.kind !== "word" || /^\d/.test(token.folded);
 }
 
-/** Returns where a whole-word `term` ends, or null if its last word continues. */
+/** Returns where `term` ends with its suffix, or null if it must be a whole word and is not. */
 function findWordEnd(
   text: JoinedText,
   term: Term,
@@ -60,12 +64,17 @@ function findWordEnd(
   termEnd: number,
   wordEnd: number,
 ): number | null {
-  if (termEnd === wordEnd || term.hasOpenEnd) return termEnd;
+  if (termEnd === wordEnd) return termEnd;
   const { kind } = term.meaning;
-  if (kind !== "allergen" && kind !== "lookalike" && kind !== "substance") return null;
-  const remainder = text.characters.slice(termEnd, Math.min(wordEnd, termEnd + 4));
-  if (remainder === index.pluralSuffix) return wordEnd;
-  return ATTACHED_FREE_SUFFIXES.has(remainder) ? termEnd : null;
+  if (kind === "allergen" || kind === "lookalike" || kind === "substance") {
+    const remainder = text.characters.slice(
+      termEnd,
+      Math.min(wordEnd, termEnd + FREE_SUFFIX_LENGTH),
+    );
+    if (remainder === index.pluralSuffix) return wordEnd;
+    if (ATTACHED_FREE_SUFFIXES.has(remainder)) return termEnd;
+  }
+  return term.hasOpenEnd ? termEnd : null;
 }
 
 /** Applies the word-boundary rules to a `term` whose characters occur at `offset`. */
@@ -76,6 +85,7 @@ function matchTerm(
   offset: number,
   tokenIndex: number,
 ): TermMatch | null {
+  if (term.text.length < index.minTermLength) return null;
   const { tokens, offsets } = text;
   const termEnd = offset + term.text.length;
   let lastTokenIndex = tokenIndex;
@@ -84,9 +94,12 @@ function matchTerm(
     lastTokenIndex += 1;
     spansLines ||= tokens[lastTokenIndex].kind === "lineBreak";
   }
-  if (lastTokenIndex > tokenIndex && offset > offsets[tokenIndex]) return null;
-  if (term.isSeparateWords && lastTokenIndex === tokenIndex) return null;
   const { meaning } = term;
+  if (lastTokenIndex > tokenIndex) {
+    const lastPart = text.characters.slice(offsets[lastTokenIndex], termEnd);
+    const isAccidental = meaning.kind === "allergen" && SHORT_WORD.test(lastPart);
+    if (offset > offsets[tokenIndex] || isAccidental) return null;
+  } else if (term.isSeparateWords) return null;
   if (spansLines && meaning.kind !== "allergen") return null;
   const endOffset = findWordEnd(text, term, index, termEnd, offsets[lastTokenIndex + 1]);
   if (endOffset === null) return null;
@@ -116,21 +129,19 @@ function findLongestMatch(
   const key = getBucketKey(characters, offset);
   const isWordStart = offset === text.offsets[tokenIndex];
   let longest: TermMatch | null = null;
-
-  function searchBucket(bucket: readonly Term[] | undefined, index: TermIndex): void {
-    if (!bucket) return;
-    for (const term of bucket) {
-      if (!characters.startsWith(term.text, offset)) continue;
-      longest = selectMatch(longest, matchTerm(text, term, index, offset, tokenIndex));
-    }
-  }
-
   for (const index of indexes) {
-    if (isWordStart) {
-      searchBucket(index.wordTerms.get(key), index);
-      searchBucket(index.wordTerms.get(characters.charCodeAt(offset)), index);
+    const stems = index.stemTerms.get(key);
+    // Most positions are inside a word and begin no stem.
+    if (!isWordStart && !stems) continue;
+    const buckets = isWordStart
+      ? [index.wordTerms.get(key), index.wordTerms.get(characters.charCodeAt(offset)), stems]
+      : [stems];
+    for (const bucket of buckets) {
+      for (const term of bucket ?? NO_TERMS) {
+        if (!characters.startsWith(term.text, offset)) continue;
+        longest = selectMatch(longest, matchTerm(text, term, index, offset, tokenIndex));
+      }
     }
-    searchBucket(index.stemTerms.get(key), index);
   }
   return longest;
 }

@@ -20,6 +20,7 @@ const LIST_PARTS = new Set<PhraseKind>([
   "open",
   "close",
 ]);
+const RESERVATION_PARTS = new Set<PhraseKind>(["trace", "doubt", "contains", "filler", "comma"]);
 /** A line that ends with one of these is wrapped, and its sentence continues. */
 const CONTINUATIONS = new Set<PhraseKind>(["comma", "conjunction", "disjunction"]);
 
@@ -80,13 +81,24 @@ function isListItem(heading: Phrase, phrases: Sentence): boolean {
   return isBareList(phrases.slice(0, separatorIndex)) && !hasKind(answer, "allergen", "trace");
 }
 
+/** "We cannot guarantee this." has no term of its own, so it qualifies the sentence before it. */
+function isReservation(phrases: Sentence): boolean {
+  return (
+    hasKind(phrases, "trace", "doubt") && phrases.every(({ kind }) => RESERVATION_PARTS.has(kind))
+  );
+}
+
 /** Splits `phrases` into sentences, and prefixes each list item with its heading's marker. */
 export function splitSentences(phrases: readonly Phrase[], titleMarker: Phrase | null): Sentence[] {
-  const sentences: Sentence[] = [];
+  const sentences: Phrase[][] = [];
   let heading = titleMarker;
   for (const line of splitLines(phrases)) {
     if (heading && isListItem(heading, line.phrases)) {
       sentences.push([heading, { ...heading, kind: "colon" }, ...line.phrases]);
+    } else if (line.isTerminated && sentences.length > 0 && isReservation(line.phrases)) {
+      const previous = sentences[sentences.length - 1];
+      previous.push({ ...line.phrases[0], kind: "comma" });
+      for (const phrase of line.phrases) previous.push(phrase);
     } else {
       sentences.push(line.phrases);
       // A section title outlasts lines such as "Vegan: yes", but not another statement.

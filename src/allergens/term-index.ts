@@ -32,9 +32,13 @@ export interface TermIndex {
   stemTerms: TermBuckets;
   /** Terms whose misspellings match. */
   typoTerms: Term[];
+  /** Shorter terms do not match. */
+  minTermLength: number;
 }
 
 const TERM_ROLES = ["names", "sources", "foods"] as const;
+/** Shorter terms are often ordinary words of another language: "pan", "room", "rape". */
+const MIN_FALLBACK_TERM_LENGTH = 6;
 const indexCache = new Map<Language, TermIndex>();
 
 /** Combines the two characters of `text` at `offset`. */
@@ -105,6 +109,7 @@ function buildTermIndex({ pluralSuffix, allergens, lookalikes, markers }: TermLi
     wordTerms: new Map(),
     stemTerms: new Map(),
     typoTerms: [],
+    minTermLength: 0,
   };
   for (const allergen of ALLERGEN_KEYS) {
     for (const role of TERM_ROLES) {
@@ -123,4 +128,9 @@ export function getTermIndex(language: Language): TermIndex {
   const index = indexCache.get(language) ?? buildTermIndex(TERM_LISTS[language]);
   indexCache.set(language, index);
   return index;
+}
+
+/** Returns the index of `language` for text that shows no sign of being in that language. */
+export function getFallbackTermIndex(language: Language): TermIndex {
+  return { ...getTermIndex(language), typoTerms: [], minTermLength: MIN_FALLBACK_TERM_LENGTH };
 }
