@@ -18,7 +18,12 @@ function createProject(platform) {
     roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
     setupFiles: ["<rootDir>/test/support/jest-setup.ts"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      // The source, as Metro resolves it. The worklets plugin cannot process the CommonJS build.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     // lucide ships .mjs files, which the preset's pattern does not match.
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
