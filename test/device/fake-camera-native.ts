@@ -97,8 +97,8 @@ export const fakeCameraWorkletsModule = {
 
 /** `scheduleOnRN` is asynchronous, as it is between threads. The library's mock has no synchronizable. */
 export const fakeWorkletsModule = {
-  scheduleOnRN(callback: (...args: unknown[]) => void, ...args: unknown[]) {
-    void Promise.resolve().then(() => callback(...args));
+  scheduleOnRN(remoteFunction: (...args: unknown[]) => void, ...args: unknown[]) {
+    void Promise.resolve().then(() => remoteFunction(...args));
   },
   createSynchronizable(initialValue: unknown) {
     let value = initialValue;
