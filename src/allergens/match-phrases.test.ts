@@ -65,6 +65,7 @@ it.each([
   ["de", "Haselnuss-Milchcreme, Hofeier", "+eggs +milk +tree_nuts"],
   ["nl", "Tarwe-eiwit, visconcentraat", "+fish +gluten"],
   ["nl", "Pindakaas, aardnoten", "+peanuts"],
+  ["it", "Pasta all'uovo", "+eggs +gluten"],
   ["it", "Noccioline", "+peanuts"],
   ["es", "Mantequilla de cacahuete", "+peanuts"],
 ])("gives a compound its own allergen: %s %j", (language, text, expected) => {

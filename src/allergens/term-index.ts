@@ -22,7 +22,7 @@ export interface Term {
 }
 
 /** Terms grouped by `getBucketKey` of their first two characters. */
-export type TermBuckets = Map<number, Term[]>;
+type TermBuckets = Map<number, Term[]>;
 
 export interface TermIndex {
   pluralSuffix: string;

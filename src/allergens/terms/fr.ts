@@ -65,7 +65,7 @@ export const FRENCH_TERMS: TermList = {
         bleu {d'auvergne|des causses|de gex|de bresse}, abondance aop, séré, maquée, ~lait,
         ~lactosérum, ~fromage, ~beurre, beure, ~emmental, iait, lait{entier|écrémé},
         {bûche|bûchette} de chèvre, chèvre frais, =bleu, =abondance, lactoremplaceur`,
-      foods: `beurre, crème, *fromage*, yaourt, yog{|h}ourt, chantilly, mornay, chocolat blanc`,
+      foods: `beurre, crème, *fromage*, yaourt, yog{|h}ourt, chantilly, mornay, chocolat blanc, crème anglaise`,
     },
     tree_nuts: {
       names: `fruit{|s} {à|a|en|de|} coque, fruit{|s} à {coque dure|écale|coques dures}`,

@@ -30,7 +30,7 @@ export const ITALIAN_TERMS: TermList = {
     eggs: {
       names: `uov{o|a}`,
       sources: `*uov{o|a}, uove, tuorl{o|i}, album{e|i|ina}, ov{o|}albumina, ovoprodott{o|i},
-        lisozim{a|i}, ~uova`,
+        lisozim{a|i}, ~uova, pasta all'uovo`,
       foods: `maionese, mering{a|he}, zaba{i|gl}one, crema pasticc{|i}era`,
     },
     fish: {
