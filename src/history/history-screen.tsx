@@ -21,8 +21,9 @@ import { ListPlaceholder } from "./list-placeholder";
 import type { ScanRecord } from "./scan-record";
 import { useHistoryList } from "./use-history-list";
 
-/** In screen heights. The default of 21 would check the allergens of far more rows at opening. */
-const RENDER_WINDOW_SIZE = 5;
+/** A row checks its allergens when it renders, so the list renders fewer ahead than by default. */
+const RENDER_BATCH_SIZE = 6;
+const RENDER_WINDOW_SCREEN_COUNT = 5;
 const FOOTER_STYLE = { flexGrow: 1 };
 
 interface HistoryScreenProps {
@@ -180,7 +181,9 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
             ListFooterComponent={matches.length === 0 ? placeholder : null}
             ListFooterComponentStyle={FOOTER_STYLE}
             contentContainerStyle={contentContainerStyle}
-            windowSize={RENDER_WINDOW_SIZE}
+            initialNumToRender={RENDER_BATCH_SIZE}
+            maxToRenderPerBatch={RENDER_BATCH_SIZE}
+            windowSize={RENDER_WINDOW_SCREEN_COUNT}
             // TalkBack cannot move to a row that has been detached.
             removeClippedSubviews={false}
             keyboardShouldPersistTaps="handled"
