@@ -51,12 +51,11 @@ export function searchRegion(
 ): Marker[] {
   const markers = [...known];
   const left = Math.max(0, Math.floor(region.x));
-  const right = Math.min(frame.width, Math.ceil(region.x + region.w));
+  const right = Math.max(left, Math.min(frame.width, Math.ceil(region.x + region.w)));
   const bottom = Math.min(frame.height, region.y + region.h);
   const maxChordLength = qrWidthPx * MAX_CHORD_PER_QR_WIDTH;
   const rowSpacing = Math.max(1, qrWidthPx / LOCAL_ROWS_PER_QR);
-  for (let y = Math.max(0, region.y); y < bottom && left < right; y += rowSpacing) {
-    if (budget.remaining <= 0) break;
+  for (let y = Math.max(0, region.y); y < bottom && budget.remaining > 0; y += rowSpacing) {
     searchRow(frame, { y: Math.floor(y), left, right, maxChordLength }, markers, budget);
   }
   return markers.slice(known.length);
