@@ -3,7 +3,7 @@ import { sampleLattice, type FrameContext } from "./sample-lattice";
 
 /** The search moves a finder by up to this many half modules each way. */
 const MAX_SHIFT = 3;
-const PATCH_RADIUS = MAX_SHIFT + 6;
+const PATCH_RADIUS = MAX_SHIFT + 8;
 const PATCH_SIZE = 2 * PATCH_RADIUS + 1;
 const WORK_PER_SEARCH = 2500;
 
@@ -16,6 +16,7 @@ function getRingOffsets(radius: number): number[] {
 const CORE_OFFSETS = getRingOffsets(2);
 const INNER_RING_OFFSETS = getRingOffsets(4);
 const OUTER_RING_OFFSETS = getRingOffsets(6);
+const SEPARATOR_OFFSETS = getRingOffsets(8);
 
 /** Moves `estimate` to the half-module position that resembles a finder most. */
 export function alignFinder(
@@ -34,7 +35,8 @@ export function alignFinder(
       const center = (PATCH_RADIUS + shiftV) * PATCH_SIZE + PATCH_RADIUS + shiftU;
       let score = 0;
       for (let index = 0; index < CORE_OFFSETS.length; index++) {
-        score += 2 * patch[center + INNER_RING_OFFSETS[index]];
+        score +=
+          patch[center + INNER_RING_OFFSETS[index]] + patch[center + SEPARATOR_OFFSETS[index]];
         score -= patch[center + CORE_OFFSETS[index]] + patch[center + OUTER_RING_OFFSETS[index]];
       }
       if (isInverted) score = -score;

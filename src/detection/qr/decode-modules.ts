@@ -4,7 +4,9 @@ import type { ModuleLayout } from "./module-layout";
 
 /** The smallest scale at which `qr` finds the finders, since it scans every other row. */
 const PIXELS_PER_MODULE = 2;
-const WORK_PER_MODULE = 60;
+/** Work units, measured on Hermes. After a failure `qr` tries the adjacent versions too. */
+const WORK_PER_MODULE = 45;
+const WORK_PER_MODULE_OF_FAILURE = 55;
 
 /** UTF-8, or ISO 8859-1 (the QR standard's default) when the bytes are not valid UTF-8. */
 function decodeText(bytes: Uint8Array): string {
@@ -45,6 +47,7 @@ export function decodeModules(
     return decodeQR(image, { format: "I420", effort: 1, textDecoder: decodeText }) || null;
   } catch {
     // `qr` reports an unreadable symbol by throwing.
+    budget.remaining -= WORK_PER_MODULE_OF_FAILURE * modules.length;
     return null;
   }
 }

@@ -30,9 +30,9 @@ export interface RunCriteria {
 
 /** The outer ring's swing over the core's. Blur lowers it; a core in a brand colour raises it. */
 const MIN_SWING_RATIO = 0.22;
-const MAX_SWING_RATIO = 2.2;
+const MAX_SWING_RATIO = 3;
 /** Swings below this share of a known pattern's contrast are ignored near it. */
-const MIN_SWING_SHARE = 0.3;
+const MIN_SWING_SHARE = 0.4;
 /** Span of the inner ring over that of the outer: 4 / 6, against 1 / 2 for regular stripes. */
 const MIN_RING_SPAN_RATIO = 0.52;
 /** Allowed error of each edge-to-similar-edge distance, in modules. */

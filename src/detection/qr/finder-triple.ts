@@ -6,7 +6,7 @@ import {
   transposeBasis,
   type ModuleBasis,
 } from "./module-basis";
-import { refineFinder, RING_RADIUS, type Finder } from "./refine-finder";
+import { RING_RADIUS, type Finder } from "./refine-finder";
 import { sampleLattice, type FrameContext } from "./sample-lattice";
 
 /** A symbol's three finder patterns, each with u towards the right and v towards the bottom. */
@@ -142,14 +142,4 @@ export function getFinderQuad({ topLeft, topRight, bottomLeft }: FinderTriple): 
     y: (rightDepth * topRight.y + bottomDepth * bottomLeft.y - topLeft.y) / depth,
   };
   return [topLeft, topRight, bottomRight, bottomLeft];
-}
-
-/** Refits all three finders; null when one has moved by more than about half a module. */
-export function refineTriple(context: FrameContext, estimate: FinderTriple): FinderTriple | null {
-  const { isInverted } = estimate.topLeft;
-  const topLeft = refineFinder(context, estimate.topLeft, isInverted);
-  const topRight = topLeft && refineFinder(context, estimate.topRight, isInverted);
-  const bottomLeft = topRight && refineFinder(context, estimate.bottomLeft, isInverted);
-  if (!topLeft || !topRight || !bottomLeft) return null;
-  return { ...estimate, topLeft, topRight, bottomLeft };
 }

@@ -23,10 +23,10 @@ const CELL_SIZE = 6;
 /** Larger symbols have gaps between their cells, which bounds the work. */
 const MAX_CELLS_PER_SIDE = 7;
 /** Error of a cell's phase when all its edges agree, in modules. */
-const MIN_PHASE_DEVIATION = 0.05;
+const MIN_PHASE_DEVIATION = 0.06;
 /** Random data alone gives a cell some coherence, so trust must fall steeply with it. */
-const COHERENCE_EXPONENT = 4;
-const WORK_PER_CORRECTION = 280;
+const COHERENCE_EXPONENT = 3;
+const WORK_PER_CORRECTION = 450;
 
 function correctAtFinder(warp: SymbolWarp, finder: ModuleBasis, centerU: number, centerV: number) {
   for (const [offsetU, offsetV] of RING_POINTS) {

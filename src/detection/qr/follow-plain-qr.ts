@@ -1,11 +1,12 @@
 import type { LumaFrame } from "../detector";
 import { getBoundingBox, getQuadCenter } from "../geometry";
 import type { WorkBudget } from "../work-budget";
-import { refineTriple } from "./finder-triple";
+import type { FinderTriple } from "./finder-triple";
 import { getLenientCriteria } from "./finder-runs";
 import { SAMPLES_PER_MODULE } from "./measure-finder";
 import { getModuleDistance, getModuleSize } from "./module-basis";
 import { createPlainQr, type PlainQr } from "./plain-qr";
+import { refineFinder, type Finder } from "./refine-finder";
 import { searchRow, type SearchState } from "./row-search";
 import type { FrameContext } from "./sample-lattice";
 
@@ -15,6 +16,22 @@ const MAX_MOTION = 0.6;
 const ROW_SPACING = 1.5;
 /** Following may exceed the frame's budget by this much, since a lost track costs more. */
 const MAX_SEARCH_WORK = 60_000;
+/** A fit that has slipped onto data modules has about half the contrast. */
+const MIN_CONTRAST_RATIO = 0.75;
+
+function refitFinder(context: FrameContext, previous: Finder): Finder | null {
+  const finder = refineFinder(context, previous, previous.isInverted);
+  return finder && finder.contrast > MIN_CONTRAST_RATIO * previous.contrast ? finder : null;
+}
+
+/** Refits all three finders; null when one has moved by more than about half a module. */
+function refitTriple(context: FrameContext, previous: FinderTriple): FinderTriple | null {
+  const topLeft = refitFinder(context, previous.topLeft);
+  const topRight = topLeft && refitFinder(context, previous.topRight);
+  const bottomLeft = topRight && refitFinder(context, previous.bottomLeft);
+  if (!topLeft || !topRight || !bottomLeft) return null;
+  return { ...previous, topLeft, topRight, bottomLeft };
+}
 
 function isSameSymbol(previous: PlainQr, code: PlainQr): boolean {
   const previousCenter = { ...previous.topLeft, ...getQuadCenter(previous.corners) };
@@ -52,7 +69,7 @@ export function followPlainQr(
   budget: WorkBudget,
 ): PlainQr | null {
   const context = { frame, budget: { remaining: MAX_SEARCH_WORK } };
-  const triple = refineTriple(context, previous);
+  const triple = refitTriple(context, previous);
   const code = triple === null ? searchNearby(context, previous) : createPlainQr(triple);
   budget.remaining -= MAX_SEARCH_WORK - context.budget.remaining;
   return code;

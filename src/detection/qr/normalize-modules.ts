@@ -37,19 +37,3 @@ export function normalizeModules(
   }
   return normalized;
 }
-
-/** Pearson correlation over the data modules. */
-export function correlateModules(first: Float32Array, second: Float32Array, layout: ModuleLayout) {
-  const { dataIndices } = layout;
-  let product = 0;
-  let firstEnergy = 0;
-  let secondEnergy = 0;
-  for (let position = 0, count = dataIndices.length; position < count; position++) {
-    const firstValue = first[dataIndices[position]];
-    const secondValue = second[dataIndices[position]];
-    product += firstValue * secondValue;
-    firstEnergy += firstValue * firstValue;
-    secondEnergy += secondValue * secondValue;
-  }
-  return product / (Math.sqrt(firstEnergy * secondEnergy) || 1);
-}

@@ -1,12 +1,13 @@
 import type { LumaFrame } from "../detector";
 import type { Quad } from "../geometry";
 import type { WorkBudget } from "../work-budget";
+import { getSimilarity } from "./compare-modules";
 import type { FinderTriple } from "./finder-triple";
 import { locateFinders } from "./locate-finders";
 import { moveModuleGrid, sampleModules, type ModuleGrid } from "./module-grid";
 import { getModuleLayout } from "./module-layout";
-import { correlateModules, normalizeModules } from "./normalize-modules";
-import { createSymbolReader, type SymbolReading } from "./read-symbol";
+import { normalizeModules } from "./normalize-modules";
+import { createSymbolReader, type DecodedSymbol } from "./read-symbol";
 import type { FrameContext } from "./sample-lattice";
 
 export interface QrReading {
@@ -22,22 +23,25 @@ export interface QrReader {
   read(frame: LumaFrame, corners: Quad, budget: WorkBudget, finders?: FinderTriple): QrReading;
 }
 
-/** The last frame in which the symbol was decoded. */
-interface DecodedSymbol {
-  payload: string;
+/** A decoded symbol, and its grid in the last frame that was fitted. */
+interface Reference {
+  symbol: DecodedSymbol;
   grid: ModuleGrid;
-  normalized: Float32Array;
 }
 
 /** A label's 29 modules need about 1.05 pixels each; below that, no attempt is made. */
 const MIN_SIDE_PX = 30;
-/** Two payloads differ in 7 % of the data modules or more, which correlates by 0.87 at most. */
-const SAME_SYMBOL_CORRELATION = 0.92;
-/** Blur and noise alone keep the correlation above this; unrelated symbols stay below. */
-const UNRELATED_SYMBOL_CORRELATION = 0.5;
+/** Error correction makes any two payloads differ in about 50 modules or more. */
+const MAX_DIFFERING_MODULE_COUNT = 32;
+/** Applies to versions 1 and 2, whose payloads can differ in fewer modules. */
+const MIN_SAME_SYMBOL_SIMILARITY = 0.89;
+/** Blur and noise alone keep the similarity above this; unrelated symbols stay below. */
+const UNRELATED_SYMBOL_SIMILARITY = 0.5;
 /** A slipped grid can look unrelated too, but rarely in this many frames in a row. */
 const MAX_UNRELATED_FRAME_COUNT = 3;
-const COMPARISON_BLOCK_SIZE = 4;
+
+const NO_PAYLOAD: QrReading = { payload: null, isDifferentSymbol: false };
+const DIFFERENT_SYMBOL: QrReading = { payload: null, isDifferentSymbol: true };
 
 function getShortestSide(corners: Quad): number {
   const sides = corners.map(({ x, y }, index) => {
@@ -47,65 +51,71 @@ function getShortestSide(corners: Quad): number {
   return Math.min(...sides);
 }
 
-function toDecodedSymbol({ payload, grid, samples }: SymbolReading): DecodedSymbol | null {
-  if (payload === null) return null;
-  const layout = getModuleLayout(grid.finders.moduleCount);
-  return { payload, grid, normalized: normalizeModules(samples, layout, COMPARISON_BLOCK_SIZE) };
+/** Each differing module lowers the similarity by 2 / the number of data modules. */
+function getSameSymbolSimilarity(moduleCount: number): number {
+  const dataModuleCount = getModuleLayout(moduleCount).dataIndices.length;
+  return Math.max(
+    MIN_SAME_SYMBOL_SIMILARITY,
+    1 - (2 * MAX_DIFFERING_MODULE_COUNT) / dataModuleCount,
+  );
 }
 
-function compareSamples(decoded: DecodedSymbol, samples: Float32Array): number {
-  if (samples.length !== decoded.normalized.length) return 0;
-  const layout = getModuleLayout(decoded.grid.finders.moduleCount);
-  const normalized = normalizeModules(samples, layout, COMPARISON_BLOCK_SIZE);
-  return correlateModules(decoded.normalized, normalized, layout);
+function compareWithSymbol(context: FrameContext, symbol: DecodedSymbol, grid: ModuleGrid): number {
+  const layout = getModuleLayout(grid.finders.moduleCount);
+  if (layout.fixedModules.length !== symbol.modules.length) return 0;
+  const samples = normalizeModules(sampleModules(context, grid, layout), layout, symbol.blockSize);
+  return getSimilarity(symbol.modules, samples, layout, context.budget);
 }
 
 /** Compares without fitting a new grid, at a fifth of the work of decoding. */
-function compareQuickly(context: FrameContext, decoded: DecodedSymbol, finders: FinderTriple) {
-  if (finders.moduleCount !== decoded.grid.finders.moduleCount) return 0;
-  const grid = moveModuleGrid(decoded.grid, finders);
-  return compareSamples(
-    decoded,
-    sampleModules(context, grid, getModuleLayout(finders.moduleCount)),
+function isUnchanged(context: FrameContext, { symbol, grid }: Reference, finders: FinderTriple) {
+  return (
+    finders.moduleCount === grid.finders.moduleCount &&
+    compareWithSymbol(context, symbol, moveModuleGrid(grid, finders)) >=
+      getSameSymbolSimilarity(finders.moduleCount)
   );
 }
 
 export function createQrReader(): QrReader {
   const readSymbol = createSymbolReader();
-  let decoded: DecodedSymbol | null = null;
+  let reference: Reference | null = null;
   let unrelatedFrameCount = 0;
 
-  function verify(context: FrameContext, previous: DecodedSymbol, finders: FinderTriple) {
-    const sameReading = { payload: previous.payload, isDifferentSymbol: false };
-    if (compareQuickly(context, previous, finders) >= SAME_SYMBOL_CORRELATION) {
-      unrelatedFrameCount = 0;
-      return sameReading;
-    }
-    if (context.budget.remaining <= 0) return { payload: null, isDifferentSymbol: false };
-    const reading = readSymbol(context, finders);
-    if (reading.payload !== null && reading.payload !== previous.payload) {
-      return { payload: null, isDifferentSymbol: true };
-    }
-    decoded = toDecodedSymbol(reading) ?? previous;
-    if (compareSamples(decoded, reading.samples) >= UNRELATED_SYMBOL_CORRELATION) {
-      unrelatedFrameCount = 0;
-      return sameReading;
-    }
-    unrelatedFrameCount++;
-    return { payload: null, isDifferentSymbol: unrelatedFrameCount >= MAX_UNRELATED_FRAME_COUNT };
+  function confirmReference(confirmed: Reference): QrReading {
+    reference = confirmed;
+    unrelatedFrameCount = 0;
+    return { payload: confirmed.symbol.payload, isDifferentSymbol: false };
+  }
+
+  function decodeFrame(context: FrameContext, finders: FinderTriple): QrReading {
+    const { grid, symbol: decoded, isAveraged } = readSymbol(context, finders);
+    if (decoded && reference && decoded.payload !== reference.symbol.payload)
+      return DIFFERENT_SYMBOL;
+    if (decoded && !isAveraged) return confirmReference({ symbol: decoded, grid });
+    const symbol = decoded ?? reference?.symbol;
+    if (symbol === undefined) return NO_PAYLOAD;
+    const similarity = compareWithSymbol(context, symbol, grid);
+    if (similarity >= getSameSymbolSimilarity(finders.moduleCount))
+      return confirmReference({ symbol, grid });
+    unrelatedFrameCount = similarity < UNRELATED_SYMBOL_SIMILARITY ? unrelatedFrameCount + 1 : 0;
+    return unrelatedFrameCount < MAX_UNRELATED_FRAME_COUNT ? NO_PAYLOAD : DIFFERENT_SYMBOL;
   }
 
   function read(frame: LumaFrame, corners: Quad, budget: WorkBudget, knownFinders?: FinderTriple) {
+    const hasBudget = budget.remaining > 0;
+    if (reference === null && !hasBudget) return NO_PAYLOAD;
     const context = { frame, budget };
-    const isDue = decoded !== null || budget.remaining > 0;
-    const isLargeEnough = knownFinders !== undefined || getShortestSide(corners) >= MIN_SIDE_PX;
-    if (isDue && isLargeEnough) {
-      const moduleCount = decoded?.grid.finders.moduleCount ?? null;
-      const finders = knownFinders ?? locateFinders(context, corners, moduleCount);
-      if (finders !== null && decoded !== null) return verify(context, decoded, finders);
-      if (finders !== null) decoded = toDecodedSymbol(readSymbol(context, finders));
-    }
-    return { payload: decoded?.payload ?? null, isDifferentSymbol: false };
+    const moduleCount = reference?.grid.finders.moduleCount ?? null;
+    const finders =
+      knownFinders ??
+      (getShortestSide(corners) < MIN_SIDE_PX
+        ? null
+        : locateFinders(context, corners, moduleCount));
+    // A symbol that is too small or blurred to check keeps its payload for as long as its track.
+    if (finders === null) return reference === null ? NO_PAYLOAD : confirmReference(reference);
+    if (reference !== null && isUnchanged(context, reference, finders))
+      return confirmReference(reference);
+    return hasBudget ? decodeFrame(context, finders) : NO_PAYLOAD;
   }
 
   return { read };

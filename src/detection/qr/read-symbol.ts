@@ -1,18 +1,28 @@
+import type { WorkBudget } from "../work-budget";
+import { correlateModules } from "./compare-modules";
 import { decodeModules } from "./decode-modules";
 import { deconvolveModules } from "./deconvolve";
 import type { FinderTriple } from "./finder-triple";
 import { fitWarp } from "./fit-warp";
 import { createModuleGrid, sampleModules, type ModuleGrid } from "./module-grid";
 import { getModuleLayout, type ModuleLayout } from "./module-layout";
-import { correlateModules, normalizeModules } from "./normalize-modules";
+import { normalizeModules } from "./normalize-modules";
 import type { FrameContext } from "./sample-lattice";
+
+export interface DecodedSymbol {
+  payload: string;
+  /** The deconvolved modules that gave the payload. */
+  modules: Float32Array;
+  /** The normalization that suited the symbol's lighting. */
+  blockSize: number;
+}
 
 /** What one frame shows of a symbol. */
 export interface SymbolReading {
   grid: ModuleGrid;
-  /** As `sampleModules` returns them. */
-  samples: Float32Array;
-  payload: string | null;
+  symbol: DecodedSymbol | null;
+  /** `symbol` comes from the average of several frames, so this frame may show another. */
+  isAveraged: boolean;
 }
 
 /** Reads successive frames of one symbol; a failed attempt helps the next. */
@@ -59,6 +69,17 @@ function addToAverage(
   return { values, frameCount };
 }
 
+function decodeSymbol(
+  normalized: Float32Array,
+  layout: ModuleLayout,
+  blockSize: number,
+  budget: WorkBudget,
+): DecodedSymbol | null {
+  const modules = deconvolveModules(normalized, layout, budget);
+  const payload = decodeModules(modules, layout, budget);
+  return payload === null ? null : { payload, modules, blockSize };
+}
+
 export function createSymbolReader(): SymbolReader {
   let failureCount = 0;
   let average: ModuleAverage | null = null;
@@ -68,20 +89,19 @@ export function createSymbolReader(): SymbolReader {
     const layout = getModuleLayout(finders.moduleCount);
     const { flexibility, blockSize } = STRATEGIES[failureCount % STRATEGIES.length];
     const grid = createModuleGrid(finders, fitWarp(context, finders, flexibility));
-    const samples = sampleModules(context, grid, layout);
-    const normalized = normalizeModules(samples, layout, blockSize);
-    let payload = decodeModules(deconvolveModules(normalized, layout, budget), layout, budget);
-    if (payload === null) {
-      average = addToAverage(average, normalized, layout);
-      if (average.frameCount > 1) {
-        payload = decodeModules(deconvolveModules(average.values, layout, budget), layout, budget);
-      }
-    }
-    if (payload === null) {
-      failureCount++;
-    } else {
+    const normalized = normalizeModules(sampleModules(context, grid, layout), layout, blockSize);
+    const symbol = decodeSymbol(normalized, layout, blockSize, budget);
+    if (symbol !== null) {
       average = null;
+      return { grid, symbol, isAveraged: false };
     }
-    return { grid, samples, payload };
+    failureCount++;
+    average = addToAverage(average, normalized, layout);
+    const isAveraged = average.frameCount > 1 && budget.remaining > 0;
+    return {
+      grid,
+      symbol: isAveraged ? decodeSymbol(average.values, layout, blockSize, budget) : null,
+      isAveraged,
+    };
   };
 }

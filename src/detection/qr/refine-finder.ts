@@ -28,7 +28,7 @@ const DIVERGED_OFFSET = 0.35;
 /** Luma levels; less is indistinguishable from sensor noise. */
 const MIN_CONTRAST = 5;
 /** A core printed in a brand colour keeps this share of the ring's contrast. */
-const MIN_CORE_CONTRAST_RATIO = 0.4;
+const MIN_CORE_CONTRAST_RATIO = 0.3;
 const WORK_PER_SIDE = 150;
 
 interface SideMeasurement {

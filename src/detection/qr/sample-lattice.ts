@@ -10,8 +10,8 @@ export interface FrameContext {
 }
 
 /** Work units, measured on Hermes. They include the caller's arithmetic on the samples. */
-const WORK_PER_SAMPLE = 8;
-const WORK_PER_CALL = 60;
+const WORK_PER_SAMPLE = 6;
+const WORK_PER_CALL = 30;
 
 /** Valid until the next call of `sampleLattice`. */
 const samples = new Float32Array(1024);
