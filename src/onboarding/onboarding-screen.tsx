@@ -13,6 +13,7 @@ import { navigateBack, TopBar } from "@/components/ui/top-bar";
 import { useMoveFocus } from "@/components/ui/use-move-focus";
 import { useServices } from "@/services/services-context";
 import { useSettingsStore } from "@/settings/settings-context";
+import { useIsLargeText } from "@/styles/use-large-text";
 import { Illustration } from "./illustration";
 import {
   getNextStep,
@@ -48,6 +49,7 @@ export function OnboardingScreen() {
   const titleRef = useRef<Text>(null);
   const scrollRef = useRef<ScrollView>(null);
   const moveFocus = useMoveFocus();
+  const isLargeText = useIsLargeText();
   const previousStep = getPreviousStep(step);
 
   const showStep = useCallback(
@@ -88,7 +90,7 @@ export function OnboardingScreen() {
       onPress={() => advanceToStep("permission")}
     />
   );
-  const footer = isPage ? (
+  const mainButton = isPage ? (
     <Button
       variant="accent"
       label={t("onboarding.next")}
@@ -107,8 +109,18 @@ export function OnboardingScreen() {
     <FocusScope initialFocusRef={titleRef}>
       <ScrollPage
         scrollRef={scrollRef}
-        topBar={<TopBar onBack={canGoBack ? goBack : null} action={isPage && skipButton} />}
-        footer={footer}
+        topBar={
+          <TopBar
+            onBack={canGoBack ? goBack : null}
+            action={isPage && !isLargeText && skipButton}
+          />
+        }
+        footer={
+          <>
+            {mainButton}
+            {isPage && isLargeText && skipButton}
+          </>
+        }
         onAccessibilityEscape={canGoBack ? goBack : undefined}
       >
         <Illustration step={step} />

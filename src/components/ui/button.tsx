@@ -75,6 +75,7 @@ const styles = StyleSheet.create((theme) => ({
     const { fill, border } = VARIANT_COLORS[variant];
     const isCompact = isLargeText || variant === "plain";
     return {
+      maxWidth: "100%",
       flexDirection: "row",
       alignItems: "center",
       justifyContent: "center",

@@ -21,7 +21,7 @@ export function LinkRow({ label, value, icon, onPress }: LinkRowProps) {
         label={label}
         description={value}
         leading={icon && !isLargeText && <Icon icon={icon} />}
-        trailing={<Icon icon={ChevronRight} tone="secondaryText" />}
+        trailing={!isLargeText && <Icon icon={ChevronRight} tone="secondaryText" />}
       />
     </Control>
   );

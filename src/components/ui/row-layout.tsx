@@ -17,16 +17,33 @@ interface RowLayoutProps {
   isTextHidden?: boolean;
 }
 
-/** The inside of a card row. It is one column in the large-text layout. */
+/** The inside of a card row. In the large-text layout, the control comes straight after its label. */
 export function RowLayout({ label, description, leading, trailing, isTextHidden }: RowLayoutProps) {
   const isLargeText = useIsLargeText();
   const TextContainer = isTextHidden ? Decoration : View;
+  const labelText = <AppText variant="strong">{label}</AppText>;
+  const descriptionText = description ? (
+    <AppText tone="secondaryText">{description}</AppText>
+  ) : null;
+
+  if (isLargeText) {
+    return (
+      <View style={styles.column}>
+        {leading}
+        <TextContainer style={styles.columnText}>{labelText}</TextContainer>
+        {trailing}
+        {descriptionText && (
+          <TextContainer style={styles.columnText}>{descriptionText}</TextContainer>
+        )}
+      </View>
+    );
+  }
   return (
-    <View style={isLargeText ? styles.column : styles.row}>
+    <View style={styles.row}>
       {leading}
-      <TextContainer style={isLargeText ? styles.columnText : styles.rowText}>
-        <AppText variant="strong">{label}</AppText>
-        {description ? <AppText tone="secondaryText">{description}</AppText> : null}
+      <TextContainer style={styles.rowText}>
+        {labelText}
+        {descriptionText}
       </TextContainer>
       {trailing}
     </View>
