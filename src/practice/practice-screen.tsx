@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
-import Play from "lucide-react-native/icons/play";
-import Square from "lucide-react-native/icons/square";
+import CirclePlay from "lucide-react-native/icons/circle-play";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ScrollView } from "react-native";
@@ -79,7 +79,7 @@ export function PracticeScreen() {
       </View>
       {remarkKey && <Banner severity="info" text={t(remarkKey)} />}
       <Button
-        icon={isPlaying ? Square : Play}
+        icon={isPlaying ? CircleStop : CirclePlay}
         label={t(isPlaying ? "practice.stop" : "practice.play")}
         onPress={isPlaying ? player.stop : player.playCue}
         style={styles.playButton}

@@ -1,10 +1,10 @@
 import type { Detection } from "@/detection/detection";
 
 /** The brackets enclose the whole label, or a plain QR's quiet zone. */
-const SIZE_PER_QR_WIDTH = { label: 1.8, plainCode: 1.4 } as const;
+const SIZE_PER_QR_WIDTH = { label: 2.2, plainCode: 1.6 } as const;
 
 /** Keeps the four corners apart around a distant code. */
-const MIN_SIZE_PT = 56;
+const MIN_SIZE_PT = 72;
 
 export interface Size {
   width: number;

@@ -201,11 +201,14 @@ describe("several codes", () => {
     const farCode = createUndecodedCode("shampoo", 3);
     await scan.showCodes([farCode, MEDICINE, DRINK, secondPack, createCode("oats", 0.4, LEFT)]);
     scan.scanner.describeView();
-    const expectedText =
-      `${scan.getProductName()}, left, about 0.4 metres. Drink, right, about 1.5 metres. ` +
-      "Medicine, ahead, about 2 metres. 1 more code";
-    expect(scan.getSpokenTexts().at(-1)).toBe(expectedText);
-    expect(scan.scanner.accessibility.getState().message.text).toBe(expectedText);
+    const expectedLines = [
+      "Porridge oats, left, about 0.4 metres",
+      "Drink, right, about 1.5 metres",
+      "Medicine, ahead, about 2 metres",
+      "1 more code",
+    ];
+    expect(scan.getSpokenTexts().at(-1)).toBe(expectedLines.join(". "));
+    expect(scan.scanner.accessibility.getState().message.text).toBe(expectedLines.join("\n"));
   });
 });
 

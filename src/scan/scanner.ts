@@ -85,7 +85,7 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     focusOpenButton: () =>
       accessibility.setState(({ openFocusCount }) => ({ openFocusCount: openFocusCount + 1 })),
     showWarning(topic, utterances) {
-      showMessage(utterances, "warning");
+      showMessage([utterances], "warning");
       announce({ topic, delivery: "queue" }, utterances);
     },
   });
@@ -130,16 +130,16 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     if (accessibility.getState().message) accessibility.setState({ message: null });
   }
 
-  function showMessage(utterances: readonly Utterance[], severity: "info" | "warning"): void {
+  function showMessage(lines: readonly Utterance[][], severity: "info" | "warning"): void {
     cancelMessageTimer?.();
     cancelMessageTimer = clock.setTimer(clearMessage, MESSAGE_DURATION_MS);
-    const text = joinSentences(utterances.map((utterance) => utterance.text));
+    const text = lines.map((line) => joinSentences(line.map((part) => part.text))).join("\n");
     accessibility.setState({ message: { text, severity } });
   }
 
-  function replyWithMessage(utterances: Utterance[]): void {
-    showMessage(utterances, "info");
-    reply(utterances);
+  function replyWithMessage(lines: readonly Utterance[][]): void {
+    showMessage(lines, "info");
+    reply(lines.flat());
   }
 
   /** For changes that a screen reader reports itself, from the focused element. */
@@ -167,7 +167,7 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
   function selectNextCode(): void {
     beginControlUse();
     if (targetSelector.selectNextProduct(clock.getElapsedMs())) loop.update();
-    else replyWithMessage(createUtterances([i18n.t("scan.noOtherCode")]));
+    else replyWithMessage([createUtterances([i18n.t("scan.noOtherCode")])]);
   }
 
   function connect(): () => void {

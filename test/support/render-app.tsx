@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Profiler } from "react";
 import { createAppModel } from "@/bootstrap/app-model";
 import { AppProviders } from "@/bootstrap/app-providers";
 import type { FrameResult } from "@/detection/detector";
@@ -62,9 +63,14 @@ function createFakeServices(options: AppOptions) {
 export async function renderApp(options: AppOptions = {}) {
   const services = createFakeServices(options);
   const model = createAppModel(services);
+  let commitCount = 0;
   const { getPathname, unmount } = renderRouter("./src/app", {
     initialUrl: options.url ?? "/",
-    wrapper: ({ children }) => <AppProviders model={model}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={() => commitCount++}>
+        <AppProviders model={model}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
 
   async function advance(durationMs: number) {
@@ -89,6 +95,8 @@ export async function renderApp(options: AppOptions = {}) {
   return {
     ...services,
     model,
+    /** How many times React has committed a render. */
+    getCommitCount: () => commitCount,
     getPathname,
     unmount,
     advance,

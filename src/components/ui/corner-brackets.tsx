@@ -8,7 +8,7 @@ const CORNERS = [
   { position: { bottom: 0, left: 0 }, rotation: "270deg" },
 ] as const;
 
-const ARM_LENGTH = 22;
+const ARM_LENGTH = 26;
 const STROKE_WIDTH = 5;
 const OUTLINE_WIDTH = 2;
 

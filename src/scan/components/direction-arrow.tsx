@@ -3,7 +3,6 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { Decoration } from "@/components/ui/decoration";
@@ -14,8 +13,7 @@ import type { Direction } from "../guidance/direction";
 import { isTargetStatus } from "../scan-status";
 import type { Scanner } from "../scanner";
 
-const DIRECTION_ICONS: Record<Direction, LucideIcon> = {
-  ahead: LocateFixed,
+const DIRECTION_ICONS: Record<Exclude<Direction, "ahead">, LucideIcon> = {
   left: ArrowLeft,
   right: ArrowRight,
   up: ArrowUp,
@@ -25,27 +23,37 @@ const DIRECTION_ICONS: Record<Direction, LucideIcon> = {
 /** `Icon` enlarges the second size with the text, to about the first. */
 const ICON_SIZE = { standard: 64, largeText: 40 } as const;
 
+/** Points where to turn the phone. It is absent while the code is ahead. */
 export function DirectionArrow({ scanner }: { scanner: Scanner }) {
   const isLargeText = useIsLargeText();
   const direction = useStore(scanner.view, ({ status }) =>
     isTargetStatus(status) ? status.direction : null,
   );
   const isUpright = useStore(scanner.targetDetection, (target) => !target || !isSideways(target));
-  if (!direction || !isUpright) return null;
+  if (!direction || direction === "ahead" || !isUpright) return null;
   return (
     <Decoration testID={`direction-arrow-${direction}`} style={styles.disc}>
       <Icon
         icon={DIRECTION_ICONS[direction]}
+        tone="onAccent"
         size={isLargeText ? ICON_SIZE.largeText : ICON_SIZE.standard}
       />
     </Decoration>
   );
 }
 
+const DISC_SIZE = 92;
+
 const styles = StyleSheet.create((theme) => ({
+  // Round and inverted, so that it is not taken for a button.
   disc: {
-    padding: theme.spacing.sm,
-    borderRadius: theme.radius.lg,
-    backgroundColor: theme.colors.page,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: DISC_SIZE / 2,
+    borderWidth: 2 * theme.sizes.controlBorder,
+    borderColor: theme.colors.page,
+    backgroundColor: theme.colors.text,
   },
 }));

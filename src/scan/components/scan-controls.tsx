@@ -72,14 +72,14 @@ export function TorchSwitch({ scanner }: { scanner: Scanner }) {
   );
 }
 
-const TILE_SIZE = 80;
+/** Wide enough for "Torch on", so that switching does not move the button. */
+const TILE_WIDTH = 88;
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -theme.spacing.sm },
   cell: { flexGrow: 1, minWidth: "22%" },
   tile: {
-    minWidth: TILE_SIZE,
-    minHeight: TILE_SIZE,
+    minWidth: TILE_WIDTH,
     borderRadius: theme.radius.lg,
     backgroundColor: theme.colors.page,
   },

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SPACING } from "@/styles/themes";
 
 /** Room for the direction arrow and its margins. */
-const MIN_PICTURE_HEIGHT = 104;
+const MIN_PICTURE_HEIGHT = 108;
 
 /** Keeps a control under the thumb when text above it changes, except at the very top. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: SPACING.lg };
@@ -36,8 +36,8 @@ export function OverlayLayout(props: ScanLayoutProps) {
       </View>
       <View style={styles.pictureArea}>
         {props.tapArea}
-        <View pointerEvents="none">{props.arrow}</View>
-        {props.torch}
+        {props.arrow}
+        <View style={styles.torch}>{props.torch}</View>
       </View>
       <View style={styles.bottomPanel(insets.bottom)}>
         <ScrollView ref={props.scrollRef} style={styles.results} alwaysBounceVertical={false}>
@@ -91,13 +91,11 @@ const styles = StyleSheet.create((theme) => ({
   }),
   pictureArea: {
     flexGrow: 1,
-    flexDirection: "row",
-    alignItems: "flex-start",
-    justifyContent: "space-between",
-    minHeight: MIN_PICTURE_HEIGHT,
-    paddingVertical: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
+    flexBasis: MIN_PICTURE_HEIGHT,
+    alignItems: "center",
+    paddingTop: theme.spacing.sm,
   },
+  torch: { position: "absolute", top: theme.spacing.md, right: theme.spacing.lg },
   bottomPanel: (bottomInset: number) => ({
     flexShrink: 1,
     paddingTop: theme.spacing.sm,
@@ -110,9 +108,8 @@ const styles = StyleSheet.create((theme) => ({
   results: { flexGrow: 0 },
   pictureStrip: {
     height: MIN_PICTURE_HEIGHT,
-    alignItems: "flex-start",
+    alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: theme.spacing.lg,
   },
   controlList: { gap: theme.spacing.md, paddingTop: theme.spacing.xl },
 }));

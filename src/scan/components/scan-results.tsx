@@ -1,3 +1,4 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import Moon from "lucide-react-native/icons/moon";
 import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
 import ScanEye from "lucide-react-native/icons/scan-eye";
@@ -37,7 +38,9 @@ export function ScanResults({ scanner }: { scanner: Scanner }) {
         />
       )}
       {product && <ProductSummary progress={product} isLastScanned={isLastScanned} />}
-      {errorKind && <Banner severity="warning" text={getContentErrorMessage(errorKind, i18n)} />}
+      {errorKind && (
+        <Banner severity="info" icon={CloudOff} text={getContentErrorMessage(errorKind, i18n)} />
+      )}
       {isLoading && !product && (
         <View style={styles.loading}>
           <Spinner />

@@ -15,6 +15,11 @@ const CAPTION_KEYS: Partial<Record<ScanStatus["kind"], "scan.aim" | "scan.camera
   paused: "scan.cameraOff",
 };
 
+/** Gives the distance a line of its own, so that its words stay still while the direction changes. */
+function breakBeforeDistance(headline: string): string {
+  return headline.replace(/^(.*,) /, "$1\n");
+}
+
 interface StatusLineProps {
   scanner: Scanner;
   ref: RefObject<View | null>;
@@ -39,7 +44,7 @@ export function StatusLine({ scanner, ref }: StatusLineProps) {
       accessibilityLanguage={i18n.language}
       style={[styles.line, !isLargeText && styles.reservedHeight]}
     >
-      <AppText variant="status">{headline}</AppText>
+      <AppText variant="status">{breakBeforeDistance(headline)}</AppText>
       {secondLine ? <AppText tone="secondaryText">{secondLine}</AppText> : null}
     </View>
   );

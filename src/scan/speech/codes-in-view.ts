@@ -17,15 +17,15 @@ export interface CodesInViewContext {
   i18n: I18n;
 }
 
-/** Returns one sentence for each of the nearest products, then the count of the others. */
+/** Returns one line for each of the nearest products, then the count of the others. */
 export function describeCodesInView(
   { target, products, ordinaryTracks }: Scene,
   { acquisitions, units, i18n }: CodesInViewContext,
-): Utterance[] {
+): Utterance[][] {
   const { t, language } = i18n;
   if (products.length === 0) {
     const text = ordinaryTracks.length > 0 ? t("scan.status.ordinaryCode") : t("scan.noCodes");
-    return [{ text, language }];
+    return [[{ text, language }]];
   }
 
   function describeTrack({ id, detection, distanceM }: Track): Utterance[] {
@@ -49,9 +49,8 @@ export function describeCodesInView(
     ];
   }
 
-  const utterances = products.slice(0, MAX_DESCRIBED_CODE_COUNT).flatMap(describeTrack);
+  const lines = products.slice(0, MAX_DESCRIBED_CODE_COUNT).map(describeTrack);
   const count = products.length - MAX_DESCRIBED_CODE_COUNT;
-  return count > 0
-    ? [...utterances, { text: t("scan.moreCodes", { count }), language }]
-    : utterances;
+  if (count > 0) lines.push([{ text: t("scan.moreCodes", { count }), language }]);
+  return lines;
 }

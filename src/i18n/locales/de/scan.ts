@@ -5,7 +5,7 @@ export const scan: typeof english = {
     starting: "Kamera startet",
     searching: "Suche läuft",
     paused: "Pausiert",
-    codeFound: "Code gefunden, {{position}}",
+    codeFound: "Code {{position}}",
     holdSteady: "Ruhig halten",
     moveBack: "Etwas mehr Abstand halten",
     ordinaryCode: "Das ist kein barrierefreier Produktcode",

@@ -5,7 +5,7 @@ export const scan: typeof english = {
     starting: "Iniciando la cámara",
     searching: "Buscando",
     paused: "En pausa",
-    codeFound: "Código detectado, {{position}}",
+    codeFound: "Código {{position}}",
     holdSteady: "No te muevas",
     moveBack: "Aléjate un poco",
     ordinaryCode: "Este no es un código de producto accesible",
@@ -18,9 +18,9 @@ export const scan: typeof english = {
     down: "abajo",
   },
   distance: {
-    m_one: "a {{distance}} metro aproximadamente",
+    m_one: "a cerca de {{distance}} metro",
     m_other: "a unos {{distance}} metros",
-    ft_one: "a {{distance}} pie aproximadamente",
+    ft_one: "a cerca de {{distance}} pie",
     ft_other: "a unos {{distance}} pies",
   },
   hint: {

@@ -5,7 +5,7 @@ export const scan: typeof english = {
     starting: "Démarrage de la caméra",
     searching: "Recherche en cours",
     paused: "En pause",
-    codeFound: "Code trouvé, {{position}}",
+    codeFound: "Code {{position}}",
     holdSteady: "Ne bougez plus",
     moveBack: "Reculez un peu",
     ordinaryCode: "Ce n’est pas un code produit accessible",

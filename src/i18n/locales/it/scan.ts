@@ -5,7 +5,7 @@ export const scan: typeof english = {
     starting: "Avvio della fotocamera",
     searching: "Ricerca in corso",
     paused: "In pausa",
-    codeFound: "Codice trovato, {{position}}",
+    codeFound: "Codice {{position}}",
     holdSteady: "Tieni fermo",
     moveBack: "Allontanati un po’",
     ordinaryCode: "Questo non è un codice prodotto accessibile",
