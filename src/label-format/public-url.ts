@@ -13,7 +13,7 @@ export interface PublicUrl {
 }
 
 /** Above the 2,953 bytes that the largest QR holds, so that signed redirect URLs fit too. */
-const MAX_URL_LENGTH = 4096;
+export const MAX_URL_LENGTH = 4096;
 const MAX_HOST_LENGTH = 253;
 const MAX_PORT = 65_535;
 const HTTP_PORT = 80;

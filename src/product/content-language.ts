@@ -26,11 +26,13 @@ const FREQUENT_WORDS: Record<Language, string> = {
   pt: "os com para em não contém pode açúcar sal água óleo farinha leite trigo",
 };
 const MIN_FREQUENT_WORD_COUNT = 2;
+const MAX_TAG_LENGTH = 64;
 const SAMPLE_LENGTH = 2000;
 
 /** Returns the primary subtag of a declared language, or null if the value names none. */
 export function parseLanguageTag(value: unknown): string | null {
-  if (typeof value !== "string" || value.includes(",")) return null;
+  if (typeof value !== "string" || value.length > MAX_TAG_LENGTH || value.includes(","))
+    return null;
   const subtag = getPrimaryLanguage(value);
   if (subtag.length > 2) {
     const namedLanguage = LANGUAGES_BY_NAME.get(foldTerm(subtag));

@@ -1,6 +1,6 @@
 import { URL } from "whatwg-url-minimum";
 import type { Language } from "@/i18n/language";
-import { formatPublicUrl, parsePublicUrl } from "@/label-format/public-url";
+import { formatPublicUrl, MAX_URL_LENGTH, parsePublicUrl } from "@/label-format/public-url";
 import { ContentError } from "./content-error";
 import { MAX_REQUEST_COUNT } from "./content-limits";
 import { assertBodySize } from "./parse-content";
@@ -41,9 +41,8 @@ const FIXED_HEADERS = {
 
 /** Resolves a redirect or link against `baseUrl`, under the URL rules of a payload. */
 export function resolveLink(reference: string, baseUrl: string): string {
-  const url = URL.canParse(reference, baseUrl)
-    ? parsePublicUrl(new URL(reference, baseUrl).href)
-    : null;
+  const isValid = reference.length <= MAX_URL_LENGTH && URL.canParse(reference, baseUrl);
+  const url = isValid ? parsePublicUrl(new URL(reference, baseUrl).href) : null;
   if (url === null) {
     throw new ContentError("unsafe_url", `${reference.slice(0, 200)} is not a public https URL`);
   }

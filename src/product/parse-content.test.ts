@@ -123,11 +123,14 @@ describe("any body", () => {
     );
   });
 
-  it("refuses references that expand without bound", () => {
+  it.each([
+    ["many values", Array(2000).fill("x")],
+    ["one long text", "x".repeat(1_000_000)],
+  ])("refuses references that multiply %s", (_name, ingredientName) => {
     const body = {
       "@graph": [
         createLinkedProduct({ ingredient: Array.from({ length: 2000 }, () => ({ "@id": "#a" })) }),
-        { "@id": "#a", ingredientName: Array(2000).fill("x") },
+        { "@id": "#a", ingredientName },
       ],
     };
     expect(getErrorKind(body)).toBe("too_large");

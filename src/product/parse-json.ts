@@ -81,6 +81,7 @@ function* parseRange(
   end: number,
   separatorIndex: SeparatorIndex,
 ): Task<unknown> {
+  if (end - start > MAX_PIECE_LENGTH) yield;
   const range = text.slice(start, end);
   const openIndex = end - range.trimStart().length;
   const separators = separatorIndex.get(openIndex);

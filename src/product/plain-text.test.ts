@@ -22,6 +22,15 @@ describe("toPlainText", () => {
     expect(runToCompletion(toPlainText(rawText))).toBe(expectedText);
   });
 
+  it("composes accents across the steps of a long text", () => {
+    const text = runToCompletion(toPlainText("Nu\u0308sse ".repeat(3000)));
+    expect(text).toBe("Nüsse ".repeat(3000).trim());
+  });
+
+  it("cuts a run of combining marks", () => {
+    expect(runToCompletion(toPlainText(`1${"\u0301\u0323".repeat(50_000)}`))).toHaveLength(9);
+  });
+
   it("decodes entities across the steps of a long text", () => {
     expect(runToCompletion(toPlainText("a&uuml;".repeat(3000)))).toBe("aü".repeat(3000));
   });

@@ -25,16 +25,21 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [createTagPattern("p|br|hr|div|ul|ol|li|dl|dt|dd|h[1-6]|table|thead|tbody|tr|section"), "\n"],
   [/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n"],
   [INVISIBLE_PATTERN, ""],
+  // No script stacks more accents than this, and the allergen check normalises the text again.
+  [/([\u0300-\u036f]{8})[\u0300-\u036f]+/g, "$1"],
   // Joiners have a meaning only in emoji, and in scripts from Hebrew onwards.
   [/(^|[^\u0590-\uffff])[\u200c\u200d]+/g, "$1"],
 ];
 
+export function assertRawTextLength(rawText: string) {
+  if (rawText.length <= MAX_RAW_TEXT_LENGTH) return;
+  throw new ContentError("too_large", `A text has over ${MAX_RAW_TEXT_LENGTH} characters`);
+}
+
 /** Returns host text without markup, entities or invisible characters. Line breaks are kept. */
 export function* toPlainText(rawText: string): Task<string> {
   yield;
-  if (rawText.length > MAX_RAW_TEXT_LENGTH) {
-    throw new ContentError("too_large", `A text has over ${MAX_RAW_TEXT_LENGTH} characters`);
-  }
+  assertRawTextLength(rawText);
   if (!NEEDS_CLEANING_PATTERN.test(rawText)) return rawText.trim();
   let text = yield* decodeEntities(rawText);
   for (const [pattern, replacement] of REPLACEMENTS) {
@@ -47,12 +52,25 @@ export function* toPlainText(rawText: string): Task<string> {
     const trimmedLine = line.replace(/\s{2,}|[^\S ]/g, " ").trim();
     if (trimmedLine !== "") lines.push(trimmedLine);
   }
-  return lines.join("\n").normalize("NFC");
+  return yield* composeCharacters(lines.join("\n"));
 }
 
 /** As `toPlainText`, for a name, title or label. */
 export function* toPlainLine(rawText: string): Task<string> {
   return (yield* toPlainText(rawText)).split("\n").join(" ");
+}
+
+/** In pieces, because `normalize` takes quadratic time on a run of combining marks. */
+function* composeCharacters(text: string): Task<string> {
+  let composedText = "";
+  for (let start = 0; start < text.length;) {
+    const spaceOffset = text.slice(start, start + CHARACTERS_PER_STEP).lastIndexOf(" ");
+    const end = start + (spaceOffset > 0 ? spaceOffset : CHARACTERS_PER_STEP);
+    composedText += text.slice(start, end).normalize("NFC");
+    start = end;
+    yield;
+  }
+  return composedText;
 }
 
 function* decodeEntities(text: string): Task<string> {

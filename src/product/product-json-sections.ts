@@ -2,6 +2,7 @@ import { z } from "zod";
 import { ContentError } from "./content-error";
 import { MAX_VALUE_COUNT } from "./content-limits";
 import { foldTerm, isJsonObject, toArray, type JsonObject } from "./json-value";
+import { assertRawTextLength } from "./plain-text";
 import type { Section } from "./product-info";
 import { findSectionKey } from "./section-key";
 import type { Task } from "./time-slicing";
@@ -121,5 +122,6 @@ function createSection(
   }
   const text = texts.join("\n");
   if (declaredKind !== "list") return { ...header, kind: "text", body: text };
+  assertRawTextLength(text);
   return { ...header, kind: "list", body: text.split("\n") };
 }

@@ -3,6 +3,7 @@ import { ALLERGEN_KEYS, ALLERGEN_LEVELS, type AllergenKey, type AllergenLevel } 
 import { getWording, type Wording } from "../content-language";
 import { foldTerm } from "../json-value";
 import type { ProductInfo } from "../product-info";
+import type { Task } from "../time-slicing";
 import { findAllergenType, type AllergenType } from "./allergen-codes";
 import { getIdentifiers, type DataNode, type DataValue } from "./data-node";
 
@@ -31,10 +32,15 @@ export interface AllergenStatements {
 }
 
 /** Reads `gs1:hasAllergen`. A doubtful statement never becomes "free from", and is never dropped. */
-export function readAllergenStatements(product: DataNode, language: string): AllergenStatements {
-  const statements = ALLERGEN_PROPERTIES.flatMap((name) => product.getValues(name)).flatMap(
-    readStatements,
-  );
+export function* readAllergenStatements(
+  product: DataNode,
+  language: string,
+): Task<AllergenStatements> {
+  const statements: Statement[] = [];
+  for (const value of ALLERGEN_PROPERTIES.flatMap((name) => product.getValues(name))) {
+    yield;
+    statements.push(...readStatements(value));
+  }
   const declaredAllergens = ALLERGEN_KEYS.flatMap((allergen) => {
     const levels = new Set(statements.map((statement) => getDeclaredLevel(statement, allergen)));
     const level = ALLERGEN_LEVELS.find((candidate) => levels.has(candidate));

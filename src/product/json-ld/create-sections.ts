@@ -24,7 +24,7 @@ export function* createSections(
   unreadKeys: SectionKey[],
 ): Task<Pick<ProductInfo, "sections" | "declaredAllergens" | "unreadableSections">> {
   const titles = getWording(language).sections;
-  const allergens = readAllergenStatements(product, language);
+  const allergens = yield* readAllergenStatements(product, language);
   const sections: Section[] = [];
   const unreadableKeys = new Set<SectionKey | "other">(unreadKeys);
   if (!allergens.isComplete) unreadableKeys.add("allergens");

@@ -36,6 +36,9 @@ interface RawProperty {
   source: NodeSource;
 }
 
+/** A long text counts as several values, or references could repeat it without bound. */
+const CHARACTERS_PER_VALUE = 100;
+
 /** `id` is a JSON-LD alias far more often than it is Indonesian. */
 const LANGUAGE_KEY_PATTERN = /^(?:(?!id$)[a-z]{2}(?:[-_][a-z0-9]{2,8})*|@none)$/i;
 
@@ -91,7 +94,9 @@ export function createDataNode(sources: NodeSource[]): DataNode {
       // Templates write `false` for a missing value. `true` says something, but nothing readable.
       if (item === null || item === false) return [];
       if (item === true) return [createNode(new Map())];
-      return [{ kind: "literal", text: String(item), language }];
+      const text = String(item);
+      countValues(Math.floor(text.length / CHARACTERS_PER_VALUE));
+      return [{ kind: "literal", text, language }];
     });
   }
 
