@@ -1,6 +1,5 @@
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./e2e/support/chromium";
-import { getContextOptions, VARIANTS } from "./e2e/support/variants";
 
 export default defineConfig({
   testDir: "e2e",
@@ -12,7 +11,6 @@ export default defineConfig({
   timeout: 120_000,
   reporter: "list",
   use: {
-    ...getContextOptions(VARIANTS.light),
     baseURL: process.env.PREVIEW_URL,
     launchOptions: getLaunchOptions(),
     screenshot: "only-on-failure",

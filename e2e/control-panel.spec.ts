@@ -1,18 +1,20 @@
-import { expect, test, type Page } from "@playwright/test";
-import type { LaunchSetup } from "./support/launch-app";
-import { launchApp } from "./support/launch-app";
+import { expect } from "@playwright/test";
+import { test } from "./support/fixtures";
+import type { LaunchSetup, PreviewPage } from "./support/preview-page";
 import { storeProducts } from "./support/saved-products";
+import type { Variant } from "./support/variants";
 
-test.use({ viewport: { width: 1440, height: 900 } });
+const DESKTOP: Variant = {
+  viewport: { width: 1440, height: 900 },
+  insets: { top: 0, bottom: 0 },
+  language: "en",
+  conditions: { detector: "real" },
+};
 
-async function startScenario(page: Page, title: string, setup: LaunchSetup = {}) {
-  const app = await launchApp(page, { ...setup, conditions: { detector: "real" } });
-  await page.getByRole("complementary").getByRole("button", { name: title }).click();
+async function startScenario(preview: PreviewPage, title: string, setup: LaunchSetup = {}) {
+  const app = await preview.launchApp(setup, DESKTOP);
+  await app.page.getByRole("complementary").getByRole("button", { name: title }).click();
   return app;
-}
-
-async function expectInTranscript(page: Page, text: string) {
-  await expect(page.getByRole("list", { name: "Transcript" })).toContainText(text);
 }
 
 const SPOKEN_SCENARIOS: { title: string; setup?: LaunchSetup; expectedSpeech: string }[] = [
@@ -37,23 +39,25 @@ const SPOKEN_SCENARIOS: { title: string; setup?: LaunchSetup; expectedSpeech: st
 ];
 
 for (const { title, setup, expectedSpeech } of SPOKEN_SCENARIOS) {
-  test(`the scenario "${title}" puts "${expectedSpeech}" in the transcript`, async ({ page }) => {
-    const app = await startScenario(page, title, setup);
+  test(`the scenario "${title}" puts "${expectedSpeech}" in the transcript`, async ({
+    preview,
+  }) => {
+    const app = await startScenario(preview, title, setup);
     await app.waitForSpeech(expectedSpeech);
-    await expectInTranscript(page, expectedSpeech);
+    await expect(app.page.getByRole("list", { name: "Transcript" })).toContainText(expectedSpeech);
   });
 }
 
-test("the torch lets the detector read a pack in the dark", async ({ page }) => {
-  const app = await startScenario(page, "Dark cupboard");
+test("the torch lets the detector read a pack in the dark", async ({ preview }) => {
+  const app = await startScenario(preview, "Dark cupboard");
   await app.waitForSpeech("Too dark");
   await app.press("Turn on torch");
   await app.waitForSpeech("Porridge oats");
   expect((await app.getOutput()).isTorchOn).toBe(true);
 });
 
-test("What is in view names each of several packs", async ({ page }) => {
-  const app = await startScenario(page, "Several packs");
+test("What is in view names each of several packs", async ({ preview }) => {
+  const app = await startScenario(preview, "Several packs");
   await app.waitForSpeech("Double tap");
   await app.press("What is in view");
   await app.advanceTime(500);
@@ -62,20 +66,22 @@ test("What is in view names each of several packs", async ({ page }) => {
   expect(description).toMatch(/Orange juice|Drink/);
 });
 
-test("a dialog stays inside the phone", async ({ page }) => {
-  const app = await launchApp(page, {
-    path: "/history",
-    getStorage: storeProducts([{ key: "oats" }]),
-  });
-  await app.press("Edit");
+test("a dialog stays inside the phone", async ({ preview }) => {
+  const app = await preview.launchApp(
+    {
+      path: "/history",
+      getStorage: storeProducts([{ key: "oats" }]),
+    },
+    DESKTOP,
+  );
   await app.press("Clear all");
   await expect
-    .poll(() => page.getByRole("dialog").boundingBox())
-    .toEqual(await page.locator(".phone").boundingBox());
+    .poll(() => app.page.getByRole("dialog").boundingBox())
+    .toEqual(await app.page.locator(".phone").boundingBox());
 });
 
-test("the font scale slider enlarges the app's text", async ({ page }) => {
-  const app = await launchApp(page, { path: "/history" });
-  await page.getByLabel("Font scale").fill("2");
+test("the font scale slider enlarges the app's text", async ({ preview }) => {
+  const app = await preview.launchApp({ path: "/history" }, DESKTOP);
+  await app.page.getByLabel("Font scale").fill("2");
   await expect(await app.waitForText("No scanned products yet")).toHaveCSS("font-size", "36px");
 });

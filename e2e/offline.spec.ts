@@ -1,10 +1,10 @@
-import { expect, test } from "@playwright/test";
-import { launchApp } from "./support/launch-app";
+import { expect } from "@playwright/test";
+import { test } from "./support/fixtures";
 
 const ONBOARDING_PAGE_COUNT = 5;
 
-test("a product saved after the first launch opens offline after a reload", async ({ page }) => {
-  const app = await launchApp(page, {
+test("a product saved after the first launch opens offline after a reload", async ({ preview }) => {
+  const app = await preview.launchApp({
     settings: { onboardingDone: false },
     conditions: { permission: "undetermined", detector: "real", distanceM: 0.35 },
   });
@@ -33,6 +33,6 @@ test("a product saved after the first launch opens offline after a reload", asyn
     await app.restart();
     await app.setConditions({ packs: ["oats"] });
     await expect(await app.waitForText(/Saved copy from .*2027/)).toBeVisible();
-    await expect(page.getByRole("heading", { name: "Porridge oats" })).toBeVisible();
+    await expect(app.page.getByRole("heading", { name: "Porridge oats" })).toBeVisible();
   });
 });

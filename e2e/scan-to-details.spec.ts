@@ -1,9 +1,11 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { SAMPLE_PRODUCTS } from "../dev/samples/sample-catalog";
-import { launchApp } from "./support/launch-app";
+import { test } from "./support/fixtures";
 
-test("the real detector leads from Searching to a product that is read out", async ({ page }) => {
-  const app = await launchApp(page, {
+test("the real detector leads from Searching to a product that is read out", async ({
+  preview,
+}) => {
+  const app = await preview.launchApp({
     conditions: { detector: "real", packs: ["oats"], distanceM: 1, horizontalOffset: -1.5 },
   });
 
@@ -28,7 +30,7 @@ test("the real detector leads from Searching to a product that is read out", asy
 
   await test.step("Read all speaks the sections in their order", async () => {
     await app.press("Open");
-    await expect(page.getByRole("heading", { name: "Porridge oats" })).toBeVisible();
+    await expect(app.page.getByRole("heading", { name: "Porridge oats" })).toBeVisible();
     await app.press("Read all");
     await app.waitForSpeech("Granary Lane");
     const titles = SAMPLE_PRODUCTS.oats.translations[0].sections.map(({ title }) => title);
@@ -36,18 +38,18 @@ test("the real detector leads from Searching to a product that is read out", asy
   });
 });
 
-test("ticks come from the right for a pack on the right", async ({ page }) => {
-  const app = await launchApp(page, {
+test("ticks come from the right for a pack on the right", async ({ preview }) => {
+  const app = await preview.launchApp({
     conditions: { detector: "real", packs: ["juice"], distanceM: 1, horizontalOffset: 0.5 },
   });
   await app.waitForSpeech("Drink, about 1 metre");
   expect((await app.getOutput()).ticks.at(-1)?.pan).toBeCloseTo(0.5, 1);
 });
 
-test("an ordinary QR is refused and offers nothing to open", async ({ page }) => {
-  const app = await launchApp(page, {
+test("an ordinary QR is refused and offers nothing to open", async ({ preview }) => {
+  const app = await preview.launchApp({
     conditions: { detector: "real", packs: ["website"], distanceM: 0.3 },
   });
   await app.waitForSpeech("This is not an accessible product code");
-  await expect(page.getByRole("button", { name: "Open" })).toHaveCount(0);
+  await expect(app.page.getByRole("button", { name: "Open" })).toHaveCount(0);
 });

@@ -1,9 +1,10 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { APP_STATES } from "./state-catalog";
 import { openState } from "./support/app-state";
 import { findAxeViolations } from "./support/axe-violations";
+import { test } from "./support/fixtures";
 import { findLayoutFaults } from "./support/layout-faults";
-import { getContextOptions, VARIANTS } from "./support/variants";
+import { VARIANTS } from "./support/variants";
 
 const MIN_TARGET_PT = 56;
 
@@ -12,13 +13,11 @@ for (const variantName of ["light", "german-large"] as const) {
   const variant = VARIANTS[variantName];
 
   test.describe(variantName, () => {
-    test.use(getContextOptions(variant));
-
     for (const state of APP_STATES) {
-      test(`${state.name} fits, has large targets and passes axe-core`, async ({ page }) => {
-        const app = await openState(page, state, variant);
+      test(`${state.name} fits, has large targets and passes axe-core`, async ({ preview }) => {
+        const { page } = await openState(preview, state, variant);
         expect.soft(await page.evaluate(findLayoutFaults, MIN_TARGET_PT)).toEqual([]);
-        expect(await findAxeViolations(app)).toEqual([]);
+        expect(await findAxeViolations(page)).toEqual([]);
       });
     }
   });

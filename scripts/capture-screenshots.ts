@@ -1,17 +1,18 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { chromium, type Browser } from "@playwright/test";
+import { chromium } from "@playwright/test";
 import { Option, program } from "commander";
 import { APP_STATES } from "../e2e/state-catalog";
 import { openState, type AppState } from "../e2e/support/app-state";
 import { getLaunchOptions } from "../e2e/support/chromium";
+import { openPreviewPage, type PreviewPage } from "../e2e/support/preview-page";
 import { startPreviewServer } from "../e2e/support/preview-server";
 import {
   captureScreenfuls,
   createContactSheets,
   type CaptionedImage,
 } from "../e2e/support/screenshots";
-import { getContextOptions, VARIANTS, type Variant } from "../e2e/support/variants";
+import { VARIANTS, type Variant } from "../e2e/support/variants";
 
 interface CaptureOptions {
   outputDirectory: string;
@@ -29,31 +30,23 @@ function getErrorMessage(error: unknown): string {
 
 /** A state that cannot be reached sets the exit code, and gives an image of what the page shows. */
 async function captureState(
-  browser: Browser,
-  baseURL: string,
+  preview: PreviewPage,
   state: AppState,
   [variantName, variant]: [string, Variant],
 ): Promise<CaptionedImage[]> {
-  const page = await browser.newPage({
-    ...getContextOptions(variant),
-    baseURL,
-    deviceScaleFactor: DEVICE_SCALE_FACTOR,
-  });
-  const pageErrors: string[] = [];
-  page.on("pageerror", (error) => pageErrors.push(error.message));
+  const { page } = preview;
   try {
-    const screenfuls = await captureScreenfuls(await openState(page, state, variant));
+    await openState(preview, state, variant);
+    const screenfuls = await captureScreenfuls(page);
     return screenfuls.map((png, index) => ({
       caption: index === 0 ? state.name : `${state.name}.${String(index + 1).padStart(2, "0")}`,
       png,
     }));
   } catch (error) {
-    const messages = [getErrorMessage(error), ...pageErrors].join("\n  ");
+    const messages = [error, ...(await page.pageErrors())].map(getErrorMessage).join("\n  ");
     console.error(`error: state ${state.name}, variant ${variantName}: ${messages}`);
     process.exitCode = 1;
     return [{ caption: `${state.name}.failed`, png: await page.screenshot() }];
-  } finally {
-    await page.close();
   }
 }
 
@@ -65,8 +58,7 @@ async function writeImage(directory: string, name: string, png: Buffer): Promise
 }
 
 async function captureVariants(
-  browser: Browser,
-  baseURL: string,
+  preview: PreviewPage,
   states: AppState[],
   options: CaptureOptions,
 ): Promise<void> {
@@ -75,7 +67,7 @@ async function captureVariants(
     if (options.variant && !options.variant.includes(variantName)) continue;
     const variantImages: CaptionedImage[] = [];
     for (const state of states) {
-      for (const image of await captureState(browser, baseURL, state, variantEntry)) {
+      for (const image of await captureState(preview, state, variantEntry)) {
         await writeImage(path.join(options.outputDirectory, variantName), image.caption, image.png);
         variantImages.push(image);
       }
@@ -100,7 +92,11 @@ async function captureScreenshots(options: CaptureOptions): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
   try {
     const server = await startPreviewServer(options.previewUrl);
-    await captureVariants(browser, server.url, states, options).finally(server.close);
+    const preview = await openPreviewPage(browser, {
+      baseURL: server.url,
+      deviceScaleFactor: DEVICE_SCALE_FACTOR,
+    });
+    await captureVariants(preview, states, options).finally(server.close);
   } finally {
     await browser.close();
   }

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { parsePayload } from "@/label-format/payload";
 import { productInfoSchema } from "@/product/product-info";
-import { createFakeClock } from "../../test/fakes/fake-clock";
+import { createFakeClock } from "./fake-clock";
 import { SAMPLE_LABELS, SAMPLE_PRODUCTS } from "../samples/sample-catalog";
 import { createFakeContentClient } from "./fake-content-client";
 

@@ -30,6 +30,8 @@ export interface Conditions extends SceneConditions, ContentConditions, SystemSt
   /** `pending` never settles a call. */
   storageFailure: "none" | "write" | "read" | "pending";
   isSoundOn: boolean;
+  /** Read at start-up. An ISO date at which time stands still, except in `advanceTime`. */
+  pausedClockDate: string | null;
 }
 
 export const DEFAULT_CONDITIONS: Conditions = {
@@ -48,6 +50,7 @@ export const DEFAULT_CONDITIONS: Conditions = {
   isRecipeChanged: false,
   storageFailure: "none",
   isSoundOn: true,
+  pausedClockDate: null,
   isForeground: true,
   isScreenReaderEnabled: false,
   isBoldTextEnabled: false,

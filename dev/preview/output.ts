@@ -32,9 +32,10 @@ export const EMPTY_OUTPUT: Output = {
 
 declare global {
   interface Window {
-    /** The control panel's functions, for the browser tests and the screenshot script. */
+    /** For the browser tests and the screenshot script. */
     packVoicePreview: {
       setConditions(changes: Partial<Conditions>): void;
+      advanceTime(durationMs: number): Promise<void>;
       getOutput(): Output;
     };
   }

@@ -1,11 +1,12 @@
 import { registerApp } from "@/bootstrap/register-app";
+import { advanceTime } from "./preview-clock";
 import { PreviewFrame } from "./preview-frame";
 import { conditionsStore, outputStore, setConditions } from "./preview-store";
 import { scaleThemeFonts } from "./scale-theme-fonts";
 import { createPreviewServices } from "./services/preview-services";
 
 export function startPreview(): void {
-  window.packVoicePreview = { setConditions, getOutput: outputStore.getState };
+  window.packVoicePreview = { setConditions, advanceTime, getOutput: outputStore.getState };
   registerApp(createPreviewServices(), PreviewFrame);
   scaleThemeFonts(conditionsStore.getState().fontScale);
   conditionsStore.subscribe(({ fontScale }, previous) => {

@@ -13,13 +13,13 @@ const POLL_INTERVAL_MS = 100;
 const WAIT_TIMEOUT_MS = 30_000;
 
 /**
- * Operates the app as a user does. The page's clock is paused and moves only in these methods, so
+ * Operates the app as a user does. The app's clock is paused and moves only in these methods, so
  * the speed of the machine does not change what the app does.
  */
 export function createAppDriver(page: Page, language: Language) {
-  /** Advances the page's clock, running its timers and camera frames. */
+  /** Advances the app's clock, running its timers and camera frames. */
   function advanceTime(durationMs: number): Promise<void> {
-    return page.clock.runFor(durationMs);
+    return page.evaluate((value) => window.packVoicePreview.advanceTime(value), durationMs);
   }
 
   async function waitUntil(description: string, predicate: () => Promise<boolean>): Promise<void> {

@@ -1,6 +1,5 @@
-import type { Page } from "@playwright/test";
 import type { AppDriver } from "./app-driver";
-import { launchApp, type LaunchSetup } from "./launch-app";
+import type { LaunchSetup, PreviewPage } from "./preview-page";
 import type { Variant } from "./variants";
 
 /** One thing that a screen can show, and how to get there in any language. */
@@ -14,11 +13,15 @@ export interface AppState extends LaunchSetup {
 /** Long enough for layout callbacks and for a list to render its rows. */
 const SETTLE_TIME_MS = 100;
 
-export async function openState(page: Page, state: AppState, variant: Variant): Promise<AppDriver> {
-  const app = await launchApp(page, state, variant);
+export async function openState(
+  preview: PreviewPage,
+  state: AppState,
+  variant: Variant,
+): Promise<AppDriver> {
+  const app = await preview.launchApp(state, variant);
   await state.runSteps(app);
   // A finger leaves no hover state behind.
-  await page.mouse.move(0, 0);
+  await app.page.mouse.move(0, 0);
   await app.advanceTime(SETTLE_TIME_MS);
   return app;
 }

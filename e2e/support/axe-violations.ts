@@ -1,5 +1,5 @@
+import type { Page } from "@playwright/test";
 import axe from "axe-core";
-import type { AppDriver } from "./app-driver";
 
 declare global {
   interface Window {
@@ -7,14 +7,15 @@ declare global {
   }
 }
 
-/** axe-core yields between rules with timers, which need the paused clock to move. */
-const AXE_TIMER_STEP_MS = 5;
-
 /** Runs axe-core's default rules and its 7:1 contrast rule, and describes each violation. */
-export async function findAxeViolations({ page, advanceTime }: AppDriver): Promise<string[]> {
+export async function findAxeViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
-  const progress = { isFinished: false };
-  const violations = page.evaluate(async () => {
+  return page.evaluate(async () => {
+    // axe-core reads a soft hyphen as a word boundary when it compares a label with its visible text.
+    const textNodes = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = textNodes.nextNode(); node instanceof Text; node = textNodes.nextNode()) {
+      node.data = node.data.replaceAll("\u00ad", "");
+    }
     const results = await window.axe.run({
       rules: { "color-contrast-enhanced": { enabled: true } },
       resultTypes: ["violations"],
@@ -23,11 +24,4 @@ export async function findAxeViolations({ page, advanceTime }: AppDriver): Promi
       nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
     );
   });
-
-  async function runTimers(): Promise<void> {
-    while (!progress.isFinished) await advanceTime(AXE_TIMER_STEP_MS);
-  }
-
-  await Promise.all([violations.finally(() => (progress.isFinished = true)), runTimers()]);
-  return violations;
 }

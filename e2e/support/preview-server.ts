@@ -9,6 +9,9 @@ import sirv from "sirv";
 
 const DEV_DIRECTORY = path.resolve(__dirname, "../../dev");
 
+/** The export does not change while it is served. */
+const CACHE_MAX_AGE_S = 3600;
+
 export interface PreviewServer {
   url: string;
   close(): Promise<void>;
@@ -35,7 +38,8 @@ export async function startPreviewServer(runningUrl: string | undefined): Promis
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), "packvoice-preview-"));
   await exportPreview(outputDirectory);
-  const server = createServer(sirv(outputDirectory, { single: true })).listen(0, "127.0.0.1");
+  const serveFiles = sirv(outputDirectory, { single: true, maxAge: CACHE_MAX_AGE_S });
+  const server = createServer(serveFiles).listen(0, "127.0.0.1");
   await once(server, "listening");
   const address = server.address();
   if (address === null || typeof address === "string") {

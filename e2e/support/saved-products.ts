@@ -5,7 +5,7 @@ import type { Language } from "@/i18n/language";
 import { parsePayload } from "@/label-format/payload";
 import { selectTranslation } from "../../dev/fakes/fake-content-client";
 import { SAMPLE_PRODUCTS, type SampleProductKey } from "../../dev/samples/sample-catalog";
-import { LAUNCH_DATE } from "./launch-app";
+import { LAUNCH_DATE } from "./preview-page";
 
 const MS_PER_HOUR = 3_600_000;
 

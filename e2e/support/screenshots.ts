@@ -1,5 +1,5 @@
+import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import type { AppDriver } from "./app-driver";
 
 /** Consecutive screenshots overlap, so that a line cut by one edge is whole in the next. */
 const SCROLL_STEP_FRACTION = 0.88;
@@ -9,7 +9,7 @@ const LIST_UPDATE_TIME_MS = 60;
 const SHEET = { columnCount: 6, rowCount: 2, cellWidth: 320, gap: 12, captionHeight: 36 };
 
 /** Returns a PNG for each screenful of the frontmost scrolling content, from its top. */
-export async function captureScreenfuls({ page, advanceTime }: AppDriver): Promise<Buffer[]> {
+export async function captureScreenfuls(page: Page): Promise<Buffer[]> {
   const scrollContainer = await page.evaluateHandle(() => {
     const root = [...document.querySelectorAll(".phone-app, [aria-modal]")].at(-1);
     return [...(root?.querySelectorAll("div") ?? [])].find(
@@ -23,7 +23,7 @@ export async function captureScreenfuls({ page, advanceTime }: AppDriver): Promi
   const screenfuls: Buffer[] = [];
   let hasScrolled = true;
   while (hasScrolled) {
-    await advanceTime(LIST_UPDATE_TIME_MS);
+    await page.waitForTimeout(LIST_UPDATE_TIME_MS);
     screenfuls.push(await page.screenshot({ animations: "disabled" }));
     hasScrolled = await scrollContainer.evaluate((element, stepFraction) => {
       if (!element) return false;

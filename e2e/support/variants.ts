@@ -1,4 +1,3 @@
-import type { BrowserContextOptions } from "@playwright/test";
 import type { Language } from "@/i18n/language";
 import type { Settings } from "@/settings/settings";
 import type { Conditions } from "../../dev/preview/conditions";
@@ -21,7 +20,3 @@ export const VARIANTS = {
   "yellow-on-black": { ...STANDARD_PHONE, language: "en", settings: { theme: "yellowOnBlack" } },
   "german-large": { ...SMALLEST_PHONE, language: "de", conditions: { fontScale: 3.57 } },
 } satisfies Record<string, Variant>;
-
-export function getContextOptions({ viewport }: Variant): BrowserContextOptions {
-  return { viewport, timezoneId: "UTC" };
-}

@@ -1,5 +1,6 @@
 import { getTickSteps, TICK_FREQUENCIES_HZ, TICK_PANS } from "@/services/device/tick-steps";
 import type { CuePlayer } from "@/services/services";
+import { previewClock } from "../preview-clock";
 import { appendToLog, conditionsStore, outputStore } from "../preview-store";
 
 const TICK_DURATION_S = 0.05;
@@ -41,7 +42,7 @@ export function createBrowserCuePlayer(): CuePlayer {
   return {
     playTick(cue) {
       outputStore.setState(({ ticks }) => ({
-        ticks: appendToLog(ticks, { ...cue, elapsedMs: performance.now() }),
+        ticks: appendToLog(ticks, { ...cue, elapsedMs: previewClock.getElapsedMs() }),
       }));
       const context = getAudioContext();
       if (!context) return;

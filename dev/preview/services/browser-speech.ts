@@ -1,5 +1,6 @@
 import type { HostInstance } from "react-native";
 import type { ScreenReader, TextToSpeech, Utterance } from "@/services/services";
+import { previewClock } from "../preview-clock";
 import { addTranscriptEntry, conditionsStore } from "../preview-store";
 
 /** About 170 words a minute. */
@@ -18,7 +19,7 @@ function playUtterance({ text, language }: Utterance, rate: number): Promise<voi
 
     finishCallbacks.add(finishUtterance);
     if (!conditionsStore.getState().isSoundOn || speechSynthesis.getVoices().length === 0) {
-      setTimeout(finishUtterance, (text.length * SILENT_MS_PER_CHARACTER) / rate);
+      previewClock.setTimer(finishUtterance, (text.length * SILENT_MS_PER_CHARACTER) / rate);
       return;
     }
     const utterance = new SpeechSynthesisUtterance(text);

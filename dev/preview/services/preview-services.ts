@@ -1,10 +1,10 @@
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { createStore } from "zustand/vanilla";
-import { systemClock } from "@/services/clock";
 import type { Camera, Services, SystemState } from "@/services/services";
 import { createFakeContentClient } from "../../fakes/fake-content-client";
 import type { Conditions } from "../conditions";
+import { previewClock } from "../preview-clock";
 import {
   addTranscriptEntry,
   appendToLog,
@@ -34,7 +34,7 @@ const simulatedCamera: Camera = {
 };
 
 export function createPreviewServices(): Services {
-  const contentClient = createFakeContentClient({ clock: systemClock });
+  const contentClient = createFakeContentClient({ clock: previewClock });
   const system = createStore<SystemState>(conditionsStore.getState);
 
   function applyConditions(conditions: Conditions, previous: Conditions): void {
@@ -50,7 +50,7 @@ export function createPreviewServices(): Services {
   conditionsStore.subscribe(applyConditions);
 
   return {
-    clock: systemClock,
+    clock: previewClock,
     camera: simulatedCamera,
     contentClient,
     storage: browserStorage,
@@ -60,7 +60,7 @@ export function createPreviewServices(): Services {
     haptics: {
       playImpact: (impact) =>
         outputStore.setState(({ haptics }) => ({
-          haptics: appendToLog(haptics, { impact, elapsedMs: performance.now() }),
+          haptics: appendToLog(haptics, { impact, elapsedMs: previewClock.getElapsedMs() }),
         })),
     },
     display: {

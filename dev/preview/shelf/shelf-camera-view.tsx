@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useStore } from "zustand";
 import type { CameraViewProps } from "@/services/services";
+import { previewClock } from "../preview-clock";
 import { conditionsStore, outputStore, setConditions } from "../preview-store";
 import { createShelfCamera, type ShelfCamera } from "./shelf-camera";
 import { FRAME_SIZE } from "./shelf-geometry";
@@ -33,9 +34,15 @@ export function ShelfCameraView(props: CameraViewProps) {
     if (!isActive || cameraStatus !== "working" || !context) return undefined;
     const camera = (cameraRef.current ??= createShelfCamera(context));
     reportStarted();
-    const timerId = setInterval(() => reportFrame(camera), FRAME_INTERVAL_MS);
+    let cancelTimer = previewClock.setTimer(deliverFrame, FRAME_INTERVAL_MS);
+
+    function deliverFrame() {
+      cancelTimer = previewClock.setTimer(deliverFrame, FRAME_INTERVAL_MS);
+      reportFrame(camera);
+    }
+
     return () => {
-      clearInterval(timerId);
+      cancelTimer();
       camera.reset();
     };
   }, [isActive, cameraStatus]);
