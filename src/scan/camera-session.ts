@@ -87,7 +87,7 @@ export function createCameraSession({
     setPaused: (isPaused) => applyChanges({ isPaused }),
     toggleTorch: () => applyChanges({ isTorchOn: !store.getState().isTorchOn }),
     async requestPermission() {
-      applyChanges({ permission: await camera.requestPermission() });
+      applyChanges({ permission: await camera.requestPermission().catch(camera.getPermission) });
     },
     handleStarted: ({ hasTorch }) => applyChanges({ device: "started", hasTorch }),
     handleUnavailable: () => applyChanges({ device: "unavailable" }),

@@ -25,8 +25,10 @@ export interface GuidanceLoop {
   /** Changes with every frame, so it is for animation and not for rendering. */
   targetDetection: StoreApi<Detection | null>;
   handleFrame(frame: FrameResult): void;
-  /** Applies a change of the camera session, the target or an acquisition. */
+  /** Applies a change of the camera session or of an acquisition. */
   update(): void;
+  /** Returns false when no other product is in view. */
+  selectNextProduct(): boolean;
   /** Returns the target's guidance for the caller to speak now. */
   takeGuidanceSentences(): string[];
 }
@@ -127,6 +129,12 @@ export function createGuidanceLoop(dependencies: GuidanceLoopDependencies): Guid
       update(createDetections(frame));
     },
     update: () => update([]),
+    selectNextProduct() {
+      if (!targetSelector.selectNextProduct(clock.getElapsedMs())) return false;
+      guidanceAnnouncer.interruptWithNext();
+      update([]);
+      return true;
+    },
     takeGuidanceSentences: guidanceAnnouncer.takeSentences,
   };
 }

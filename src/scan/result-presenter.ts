@@ -97,13 +97,15 @@ export function createResultPresenter(dependencies: ResultPresenterDependencies)
   }
 
   function update(): void {
+    const { isVisible } = cameraSession.store.getState();
+    if (!isVisible) isFocusOnOpen = false;
     const acquisition = acquisitions.getLatest();
     if (!acquisition || acquisition.progress === presented?.progress) return;
     const { progress } = acquisition;
     const previous = presented?.acquisition === acquisition ? presented.progress : null;
     // A new result waits for the user's return, unless Details already shows its product.
     const isFollowed = previous?.state === "ready" || acquisition.hasOpenedDetails;
-    if (!cameraSession.store.getState().isVisible && !isFollowed) return;
+    if (!isVisible && !isFollowed) return;
 
     presented = { acquisition, progress };
     if (shouldOpenDetails(acquisition)) openDetails();

@@ -26,6 +26,8 @@ export interface ScanView {
   /** The product that Open shows. Outside the `ready` state it is the last scanned one. */
   product: ReadyProgress | null;
   isLoading: boolean;
+  /** Stays true while the retry runs, so that the button keeps screen reader focus. */
+  hasRetry: boolean;
   errorKind: ContentErrorKind | null;
   hint: SearchHint | null;
 }
@@ -75,6 +77,7 @@ export function getScanView(sources: ScanViewSources, previous: ScanView | null)
     status: previous && shallow(previous.status, status) ? previous.status : status,
     product: sources.acquisitions.getOpenableProduct()?.progress ?? null,
     isLoading: progress?.state === "locked" || progress?.state === "loading",
+    hasRetry: progress?.state === "error" || (progress?.state === "loading" && progress.isRetry),
     errorKind: progress?.state === "error" ? progress.errorKind : null,
     hint: sources.search?.hint ?? null,
   };

@@ -188,6 +188,13 @@ describe("several codes", () => {
     expect(scan.getView().status).toMatchObject({ category: "drink" });
   });
 
+  it("answers Next code at once", async () => {
+    const scan = createScannerHarness();
+    await scan.showCodes([FOOD, DRINK], 100);
+    scan.scanner.selectNextCode();
+    expect(scan.getSpokenTexts()).toEqual(["Food, about 1 metre", "Drink, about 1.5 metres"]);
+  });
+
   it("says so when Next code has no other code", async () => {
     const scan = createScannerHarness();
     await scan.showCodes([FOOD]);

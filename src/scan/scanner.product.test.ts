@@ -157,6 +157,16 @@ describe("a failed fetch", () => {
     expect(scan.storage.entries.size).toBe(0);
   });
 
+  it("keeps Retry through a second failure, and announces that too", async () => {
+    const scan = createScannerHarness();
+    scan.contentClient.setConditions({ errorKind: "network", delayMs: 500 });
+    await scan.showCodes([OATS]);
+    scan.scanner.retry();
+    expect(scan.getView()).toMatchObject({ state: "loading", hasRetry: true });
+    await scan.showCodes([OATS]);
+    expect(scan.getSpokenTexts().slice(1)).toEqual([NO_CONNECTION, NO_CONNECTION]);
+  });
+
   it("can be retried with the phone lowered", async () => {
     const scan = createScannerHarness();
     scan.contentClient.setConditions({ errorKind: "network" });

@@ -166,8 +166,8 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
 
   function selectNextCode(): void {
     beginControlUse();
-    if (targetSelector.selectNextProduct(clock.getElapsedMs())) loop.update();
-    else replyWithMessage([createUtterances([i18n.t("scan.noOtherCode")])]);
+    if (!loop.selectNextProduct())
+      replyWithMessage([createUtterances([i18n.t("scan.noOtherCode")])]);
   }
 
   function connect(): () => void {

@@ -19,7 +19,8 @@ export interface ReadyProgress {
 }
 
 export type AcquisitionProgress =
-  | { state: "locked" | "loading" }
+  | { state: "locked" }
+  | { state: "loading"; isRetry: boolean }
   | ReadyProgress
   | { state: "error"; errorKind: ContentErrorKind };
 
@@ -71,7 +72,8 @@ export function startAcquisition(
     const { savedCopy } = record;
     if (savedCopy)
       setProgress({ state: "ready", resolved: savedCopy, source: "savedCopy", record });
-    else setProgress({ state: "loading" });
+    else if (acquisition.progress.state === "locked")
+      setProgress({ state: "loading", isRetry: false });
 
     const response = await pendingResponse;
     if (signal.aborted) return;
@@ -91,7 +93,7 @@ export function startAcquisition(
     hasOpenedDetails: false,
     retry() {
       if (acquisition.progress.state !== "error") return;
-      setProgress({ state: "loading" });
+      setProgress({ state: "loading", isRetry: true });
       void loadProduct();
     },
     abort: () => abortController.abort(),

@@ -17,13 +17,13 @@ interface MainActionProps {
 export function MainAction({ scanner, openRef }: MainActionProps) {
   const { t } = useTranslation();
   const name = useStore(scanner.view, ({ product }) => product?.resolved.product.name ?? null);
-  const hasFailed = useStore(scanner.view, ({ errorKind }) => errorKind !== null);
+  const hasRetry = useStore(scanner.view, (view) => view.hasRetry);
   const isTorchOffered = useStore(scanner.view, ({ hint }) => hint === "darkWithTorch");
-  if (name === null && !hasFailed && !isTorchOffered) return null;
+  if (name === null && !hasRetry && !isTorchOffered) return null;
 
   return (
     <View style={styles.actions}>
-      {hasFailed && (
+      {hasRetry && (
         <Button
           variant={name === null ? "accent" : "outline"}
           isLarge={name === null}
@@ -42,7 +42,7 @@ export function MainAction({ scanner, openRef }: MainActionProps) {
           onPress={scanner.openDetails}
         />
       )}
-      {name === null && !hasFailed && (
+      {name === null && !hasRetry && (
         <Button
           variant="accent"
           isLarge

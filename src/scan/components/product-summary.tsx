@@ -19,7 +19,10 @@ interface ProductSummaryProps {
   isLastScanned: boolean;
 }
 
-/** The product's name, then everything that is spoken with it: warnings in one banner. */
+/**
+ * The product's name and everything that is spoken with it. In large text the warnings come first,
+ * because the name alone can fill the screen.
+ */
 export function ProductSummary({ progress, isLastScanned }: ProductSummaryProps) {
   const { t, i18n } = useTranslation();
   const { clock } = useServices();
@@ -30,12 +33,15 @@ export function ProductSummary({ progress, isLastScanned }: ProductSummaryProps)
   const warnings = notices.filter(({ severity }) => severity !== "info").map(({ text }) => text);
   const remarks = notices.filter(({ severity }) => severity === "info").map(({ text }) => text);
   const { name, language, category, brand, packSize } = progress.resolved.product;
-  const caption = isLastScanned
-    ? t("scan.lastScanned")
-    : [brand, packSize].filter(Boolean).join(", ");
+  const description = isLargeText ? "" : [brand, packSize].filter(Boolean).join(", ");
+  const caption = isLastScanned ? t("scan.lastScanned") : description;
+  const banner = warnings.length > 0 && (
+    <Banner severity="warning" text={joinSentences(warnings)} />
+  );
 
   return (
     <View style={styles.summary}>
+      {isLargeText && banner}
       <View
         accessible
         accessibilityLabel={caption ? joinSentences([name, caption]) : name}
@@ -51,7 +57,7 @@ export function ProductSummary({ progress, isLastScanned }: ProductSummaryProps)
           {caption ? <AppText tone="secondaryText">{caption}</AppText> : null}
         </View>
       </View>
-      {warnings.length > 0 && <Banner severity="warning" text={joinSentences(warnings)} />}
+      {!isLargeText && banner}
       {remarks.length > 0 && <AppText>{joinSentences(remarks)}</AppText>}
     </View>
   );

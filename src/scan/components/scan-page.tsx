@@ -43,10 +43,11 @@ export function ScanPage({ scanner }: { scanner: Scanner }) {
 
   useEffect(
     () =>
-      scanner.accessibility.subscribe(({ openFocusCount }, previous) => {
-        if (openFocusCount === previous.openFocusCount) return;
-        scrollRef.current?.scrollTo({ y: 0, animated: false });
-        moveFocus(openRef);
+      scanner.accessibility.subscribe(({ openFocusCount, message }, previous) => {
+        const isProductNew = openFocusCount !== previous.openFocusCount;
+        const isMessageNew = message !== null && message !== previous.message;
+        if (isProductNew || isMessageNew) scrollRef.current?.scrollTo({ y: 0, animated: false });
+        if (isProductNew) moveFocus(openRef);
       }),
     [moveFocus, scanner],
   );

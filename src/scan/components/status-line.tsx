@@ -9,7 +9,7 @@ import { useIsLargeText } from "@/styles/use-large-text";
 import { formatStatus, type ScanStatus } from "../scan-status";
 import type { Scanner } from "../scanner";
 
-/** Shown where a status has no detail. They add nothing for a listener, so the label omits them. */
+/** Shown where a status has no detail. The label and the large-text layout save the words. */
 const CAPTION_KEYS: Partial<Record<ScanStatus["kind"], "scan.aim" | "scan.cameraOff">> = {
   searching: "scan.aim",
   paused: "scan.cameraOff",
@@ -32,7 +32,7 @@ export function StatusLine({ scanner, ref }: StatusLineProps) {
   const labelStatus = useStore(scanner.accessibility, (state) => state.labelStatus);
   const { headline, detail } = formatStatus(status, i18n);
   const label = formatStatus(labelStatus, i18n);
-  const captionKey = CAPTION_KEYS[status.kind];
+  const captionKey = !isLargeText && CAPTION_KEYS[status.kind];
   const secondLine = captionKey ? t(captionKey) : detail;
 
   return (

@@ -17,6 +17,7 @@ export interface SearchConditions {
 export interface Search {
   startMs: number;
   darkSinceMs: number | null;
+  canTurnOnTorch: boolean;
   hint: SearchHint | null;
 }
 
@@ -26,12 +27,15 @@ export function updateSearch(
   nowMs: number,
 ): Search {
   const startMs = previous?.startMs ?? nowMs;
-  const previousDarkSinceMs = previous?.darkSinceMs ?? null;
+  // Exposure settles anew when the torch is switched.
+  const previousDarkSinceMs =
+    previous?.canTurnOnTorch === canTurnOnTorch ? previous.darkSinceMs : null;
   const isDark = meanLuma < (previousDarkSinceMs === null ? DARK_LUMA.enter : DARK_LUMA.leave);
   const darkSinceMs = isDark ? (previousDarkSinceMs ?? nowMs) : null;
+  const search = { startMs, darkSinceMs, canTurnOnTorch };
 
   if (darkSinceMs !== null && nowMs - darkSinceMs >= DARKNESS_DELAY_MS) {
-    return { startMs, darkSinceMs, hint: canTurnOnTorch ? "darkWithTorch" : "dark" };
+    return { ...search, hint: canTurnOnTorch ? "darkWithTorch" : "dark" };
   }
-  return { startMs, darkSinceMs, hint: nowMs - startMs >= LONG_SEARCH_MS ? "sweep" : null };
+  return { ...search, hint: nowMs - startMs >= LONG_SEARCH_MS ? "sweep" : null };
 }

@@ -1,7 +1,7 @@
 import type { i18n as I18n } from "i18next";
 import type { StoreApi } from "zustand/vanilla";
 import type { DistanceBand } from "@/detection/distance-band";
-import type { AnnouncementQueue } from "@/feedback/announcement";
+import type { Announcement, AnnouncementQueue } from "@/feedback/announcement";
 import { capitalizeFirstLetter } from "@/i18n/formats";
 import type { CategoryKey } from "@/label-format/category";
 import type { Settings } from "@/settings/settings";
@@ -34,6 +34,8 @@ interface SpokenGuidance {
 
 export interface GuidanceAnnouncer {
   update(guidance: Guidance | null, nowMs: number): void;
+  /** Makes the next announcement the answer to a press, which does not wait for other speech. */
+  interruptWithNext(): void;
   /** Returns the whole guidance for the caller to speak now, in place of any that is waiting. */
   takeSentences(): string[];
 }
@@ -54,6 +56,7 @@ export function createGuidanceAnnouncer({
   let targetStartMs = 0;
   let bandStartMs = 0;
   let isWaiting = false;
+  let nextDelivery: Announcement["delivery"] = "queue";
 
   /** Returns the most important thing that the user has not heard, or null. */
   function getNews({ band, status }: Guidance): "position" | "moveBack" | "direction" | null {
@@ -104,6 +107,9 @@ export function createGuidanceAnnouncer({
 
   return {
     takeSentences,
+    interruptWithNext() {
+      nextDelivery = "interrupt";
+    },
     update(guidance, nowMs) {
       const previous = current;
       current = guidance;
@@ -113,15 +119,18 @@ export function createGuidanceAnnouncer({
         isWaiting = false;
         announcements.cancel(TOPIC);
       }
+      if (!guidance) nextDelivery = "queue";
       if (guidance?.band !== previous?.band) bandStartMs = nowMs;
       if (spoken && guidance?.status.kind !== "moveBack") spoken.isMoveBack = false;
       if (!guidance || isWaiting || !getNews(guidance) || !isSettled(guidance, nowMs)) return;
 
+      const delivery = nextDelivery;
+      nextDelivery = "queue";
       isWaiting = true;
       announcements.announce({
         topic: TOPIC,
         priority: "guidance",
-        delivery: "queue",
+        delivery,
         getUtterances,
       });
     },

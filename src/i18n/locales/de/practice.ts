@@ -6,7 +6,7 @@ export const practice: typeof english = {
   play: "Nochmal abspielen",
   stop: "Stopp",
   next: "Weiter",
-  previous: "Vorheriger",
+  previous: "Voriger",
   done: "Fertig",
   soundOff: "Die Signaltöne sind aus. Sie spüren das Ticken als Vibration.",
   allOff:
@@ -15,7 +15,7 @@ export const practice: typeof english = {
   lessons: {
     side: {
       title: "Links und rechts",
-      text: "Das Ticken kommt von der Seite, auf der der Code ist. Mit Kopfhörern ist das am deutlichsten. Hier ist der Code erst links, dann rechts.",
+      text: "Das Ticken kommt aus der Richtung des Codes. Am besten hören Sie das mit Kopfhörern. Hier ist er erst links, dann rechts.",
     },
     aim: {
       title: "Höher heißt besser gezielt",

@@ -61,13 +61,13 @@ export const scan: typeof english = {
       action: "Kamera erlauben",
     },
     denied: {
-      title: "Der Kamerazugriff ist aus",
-      text: "PackVoice braucht die Kamera, um Codes auf Packungen zu finden. Erlauben Sie den Zugriff in den Einstellungen des Telefons. Der Verlauf funktioniert auch ohne.",
+      title: "Kein Zugriff auf die Kamera",
+      text: "PackVoice findet Codes mit der Kamera. Erlauben Sie das in den Einstellungen des Telefons. Der Verlauf geht auch ohne.",
       action: "Einstellungen öffnen",
     },
     unavailable: {
       title: "Kamera nicht verfügbar",
-      text: "Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut. Der Verlauf funktioniert auch ohne.",
+      text: "Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut. Der Verlauf geht auch ohne.",
       action: "Kamera neu starten",
     },
   },
