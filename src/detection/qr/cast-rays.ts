@@ -48,6 +48,7 @@ function castRay(context: FrameContext, origin: Finder, ray: ModuleBasis, fan: R
   if (!(lastStep > firstStep)) return null;
   const runs = findFinderRunsAlong(context, steps, [firstStep, lastStep], origin.contrast);
   for (const { center, moduleSize, isInverted, contrast } of runs) {
+    if (context.budget.remaining <= 0) break;
     const sizeRatio = moduleSize / SAMPLES_PER_MODULE;
     if (isInverted !== origin.isInverted || !isSimilar(sizeRatio, 1, MAX_SIZE_RATIO)) continue;
     const { x, y } = translateBasis(steps, center, 0);
@@ -66,7 +67,7 @@ export function addNeighbours(
   fan: RayFan,
 ): void {
   let basis: ModuleBasis = origin;
-  for (let side = 0; side < 4; side++, basis = rotateBasis(basis)) {
+  for (let side = 0; side < 4 && context.budget.remaining > 0; side++, basis = rotateBasis(basis)) {
     const { x, y, ux, uy, vx, vy } = basis;
     let finder: Finder | null = null;
     for (const slope of fan.slopes) {

@@ -6,7 +6,7 @@ import { getLenientCriteria } from "./finder-runs";
 import { SAMPLES_PER_MODULE } from "./measure-finder";
 import { getModuleDistance, getModuleSize } from "./module-basis";
 import { createPlainQr, type PlainQr } from "./plain-qr";
-import { refineFinder, type Finder } from "./refine-finder";
+import { refineFinder, SLIPPED_CONTRAST_RATIO, type Finder } from "./refine-finder";
 import { searchRow, type SearchState } from "./row-search";
 import type { FrameContext } from "./sample-lattice";
 
@@ -16,20 +16,30 @@ const MAX_MOTION = 0.6;
 const ROW_SPACING = 1.5;
 /** Following may exceed the frame's budget by this much, since a lost track costs more. */
 const MAX_SEARCH_WORK = 60_000;
-/** A fit that has slipped onto data modules has about half the contrast. */
-const MIN_CONTRAST_RATIO = 0.75;
 
 function refitFinder(context: FrameContext, previous: Finder): Finder | null {
   const finder = refineFinder(context, previous, previous.isInverted);
-  return finder && finder.contrast > MIN_CONTRAST_RATIO * previous.contrast ? finder : null;
+  return finder && finder.contrast > SLIPPED_CONTRAST_RATIO * previous.contrast ? finder : null;
 }
 
-/** Refits all three finders; null when one has moved by more than about half a module. */
+/**
+ * Follows a motion of up to half a module. One finder may be hidden by a highlight, and then
+ * moves with the other two.
+ */
 function refitTriple(context: FrameContext, previous: FinderTriple): FinderTriple | null {
-  const topLeft = refitFinder(context, previous.topLeft);
-  const topRight = topLeft && refitFinder(context, previous.topRight);
-  const bottomLeft = topRight && refitFinder(context, previous.bottomLeft);
-  if (!topLeft || !topRight || !bottomLeft) return null;
+  const previousFinders = [previous.topLeft, previous.topRight, previous.bottomLeft];
+  const finders = previousFinders.map((finder) => refitFinder(context, finder));
+  const shifts = finders.flatMap((finder, index) =>
+    finder
+      ? { x: finder.x - previousFinders[index].x, y: finder.y - previousFinders[index].y }
+      : [],
+  );
+  if (shifts.length < 2) return null;
+  const shiftX = (shifts[0].x + shifts[1].x) / 2;
+  const shiftY = (shifts[0].y + shifts[1].y) / 2;
+  const [topLeft, topRight, bottomLeft] = previousFinders.map(
+    (finder, index) => finders[index] ?? { ...finder, x: finder.x + shiftX, y: finder.y + shiftY },
+  );
   return { ...previous, topLeft, topRight, bottomLeft };
 }
 

@@ -22,7 +22,7 @@ const MAX_LEG_COSINE = 0.3;
 const MAX_AXIS_SLOPE = 0.6;
 /** Limits the pairs of legs that are tried at one corner. */
 const MAX_NEIGHBOUR_COUNT = 5;
-const WORK_PER_COMPARISON = 30;
+const WORK_PER_COMPARISON = 60;
 
 export function isSimilar(first: number, second: number, maxRatio: number): boolean {
   return first < maxRatio * second && second < maxRatio * first;
@@ -94,6 +94,7 @@ export function findTripleAtCorner(
   const neighbours = listNeighbours(context, corner, finders);
   for (const right of neighbours) {
     for (const below of neighbours) {
+      if (context.budget.remaining <= 0) return null;
       context.budget.remaining -= WORK_PER_COMPARISON;
       const triple = right === below ? null : createTripleAtCorner(context, corner, right, below);
       if (triple !== null) return triple;

@@ -3,11 +3,16 @@ import { createHomography, projectPoint, type Homography } from "../homography";
 import { createFinderTriple, FINDER_INSET, type FinderTriple } from "./finder-triple";
 import { alignFinder } from "./align-finder";
 import type { ModuleBasis } from "./module-basis";
-import { refineFinder, type Finder } from "./refine-finder";
+import { refineFinder, SLIPPED_CONTRAST_RATIO, type Finder } from "./refine-finder";
 import type { FrameContext } from "./sample-lattice";
 
 /** Assumed module counts, likeliest first. Each finds the versions within 12 % of it. */
-const ASSUMED_MODULE_COUNTS = [31, 39, 49, 61];
+const ASSUMED_MODULE_COUNTS = [29, 33, 39, 49, 61];
+
+function hasEvenContrast({ topLeft, topRight, bottomLeft }: FinderTriple): boolean {
+  const contrasts = [topLeft.contrast, topRight.contrast, bottomLeft.contrast];
+  return Math.min(...contrasts) > SLIPPED_CONTRAST_RATIO * Math.max(...contrasts);
+}
 
 function getBasisAt(homography: Homography, moduleCount: number, u: number, v: number) {
   const { x, y } = projectPoint(homography, u / moduleCount, v / moduleCount);
@@ -44,7 +49,7 @@ export function locateFinders(
     const triple = fitTriple(context, homography, expectedModuleCount, (estimate) =>
       refineFinder(context, estimate, false),
     );
-    if (triple?.moduleCount === expectedModuleCount) return triple;
+    if (triple?.moduleCount === expectedModuleCount && hasEvenContrast(triple)) return triple;
   }
   for (const moduleCount of ASSUMED_MODULE_COUNTS) {
     const triple = fitTriple(context, homography, moduleCount, (estimate) =>

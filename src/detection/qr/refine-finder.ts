@@ -18,6 +18,8 @@ export interface Finder extends ModuleBasis {
 
 /** Distance from the centre to the middle of the outer ring, in modules. */
 export const RING_RADIUS = 3;
+/** A fit with one side on the wrong ring keeps less than this share of the true contrast. */
+export const SLIPPED_CONTRAST_RATIO = 0.8;
 /** Each side is probed at its middle and this many modules to either side. */
 const PROBE_SPACING = 1.6;
 const MAX_ITERATION_COUNT = 4;
@@ -25,11 +27,15 @@ const MAX_ITERATION_COUNT = 4;
 const CONVERGED_OFFSET = 0.08;
 /** A fit that still moves a side by this many modules has not found a ring. */
 const DIVERGED_OFFSET = 0.35;
+/** A fit that ends more modules than this from its estimate has left the pattern. */
+const MAX_DISPLACEMENT = 1.5;
 /** Luma levels; less is indistinguishable from sensor noise. */
 const MIN_CONTRAST = 5;
 /** A core printed in a brand colour keeps this share of the ring's contrast. */
 const MIN_CORE_CONTRAST_RATIO = 0.3;
-const WORK_PER_SIDE = 150;
+/** Modules from the centre; the core ends at 1.5. */
+const CORE_PROBE_RADIUS = 0.9;
+const WORK_PER_SIDE = 200;
 
 interface SideMeasurement {
   /** Outward displacement of the ring, in modules. */
@@ -51,14 +57,11 @@ function measureSide(context: FrameContext, basis: ModuleBasis, sign: number): S
   }));
   const cosine = first.cosine + middle.cosine + last.cosine;
   const sine = first.sine + middle.sine + last.sine;
-  // The sine of the phase difference, which a probe without contrast cannot make large.
+  const outerPower = (first.cosine ** 2 + first.sine ** 2 + last.cosine ** 2 + last.sine ** 2) / 2;
+  const meanPower = (cosine * cosine + sine * sine) / 9;
+  // The sine of the outer probes' phase difference. A probe without contrast makes it small.
   const phaseDifference =
-    (9 * (last.sine * first.cosine - last.cosine * first.sine)) /
-    (1 +
-      Math.max(
-        cosine * cosine + sine * sine,
-        4.5 * (first.cosine ** 2 + first.sine ** 2 + last.cosine ** 2 + last.sine ** 2),
-      ));
+    (last.sine * first.cosine - last.cosine * first.sine) / Math.max(1, outerPower, meanPower);
   return {
     offset: Math.atan2(sine, cosine) / Math.PI,
     slope: phaseDifference / (2 * Math.PI * PROBE_SPACING),
@@ -96,6 +99,18 @@ function moveToSides(basis: ModuleBasis, [right, bottom, left, top]: SideMeasure
   };
 }
 
+/** The weakest of five points. A fit that has slipped by a module has one on the inner ring. */
+function measureCoreContrast(
+  context: FrameContext,
+  basis: ModuleBasis,
+  sign: number,
+  innerRingLuma: number,
+): number {
+  const lattice = translateBasis(scaleBasis(basis, CORE_PROBE_RADIUS, CORE_PROBE_RADIUS), -1, -1);
+  const samples = sampleLattice(context, lattice, 3, 3);
+  return Math.min(...[1, 3, 4, 5, 7].map((index) => sign * (innerRingLuma - samples[index])));
+}
+
 /** Fits position and axes to the outer ring, from an estimate that is within 0.7 modules. */
 export function refineFinder(
   context: FrameContext,
@@ -113,13 +128,13 @@ export function refineFinder(
   }
   const contrast = sides.reduce((sum, side) => sum + side.contrast, 0) / 4;
   const innerRingLuma = sides.reduce((sum, side) => sum + side.innerRingLuma, 0) / 4;
-  const coreContrast = sign * (innerRingLuma - sampleLattice(context, basis, 1, 1)[0]);
+  const coreContrast = measureCoreContrast(context, basis, sign, innerRingLuma);
   const isFinder =
     largestOffset < DIVERGED_OFFSET &&
     contrast > MIN_CONTRAST &&
     coreContrast > MIN_CORE_CONTRAST_RATIO * contrast &&
     getModuleArea(basis) > 0 &&
-    getModuleDistance(estimate, basis) < 1.5;
+    getModuleDistance(estimate, basis) < MAX_DISPLACEMENT;
   return isFinder ? createFinder(basis, isInverted, contrast) : null;
 }
 

@@ -6,10 +6,9 @@ import {
   type FinderRun,
   type RunCriteria,
 } from "./finder-runs";
-import { addNeighbours, FAR_RAYS, isKnownFinder, NEAR_RAYS } from "./cast-rays";
-import { completePair } from "./complete-pair";
+import { isKnownFinder } from "./cast-rays";
+import { findSymbol } from "./find-symbol";
 import type { FinderTriple } from "./finder-triple";
-import { findTripleAtCorner, listNeighbours } from "./group-finders";
 import {
   measureFinder,
   SAMPLES_PER_MODULE,
@@ -42,8 +41,6 @@ export interface SearchRow {
 const COLUMN_REACH = 9;
 /** Samples for each module below which a profile is indistinguishable from noise. */
 const MIN_MODULE_SAMPLE_COUNT = 1.2;
-/** The nearest finder may belong to an adjacent symbol, so the second is tried too. */
-const MAX_PAIR_COUNT = 2;
 const WORK_PER_CANDIDATE = 60;
 
 /** Checks the column through a row's profile, which rejects most text and all bar codes. */
@@ -83,32 +80,6 @@ function addCode(state: SearchState, triple: FinderTriple): void {
   state.codes.push(code);
   state.excluded.push(getBoundingBox(code.corners));
   state.finders = state.finders.filter(({ x, y }) => !isExcluded(state, x, y));
-}
-
-/** The symbol that `finder` forms with two more of `finders`. */
-function findTriple(context: FrameContext, finder: Finder, finders: Finder[]): FinderTriple | null {
-  if (finders.length < 3) return null;
-  for (const corner of [finder, ...listNeighbours(context, finder, finders)]) {
-    const triple = findTripleAtCorner(context, corner, finders);
-    if (triple !== null) return triple;
-  }
-  return null;
-}
-
-/** Looks for the other two finders of the symbol that `finder` belongs to, cheapest way first. */
-function findSymbol(context: FrameContext, finder: Finder, finders: Finder[]): FinderTriple | null {
-  let triple = findTriple(context, finder, finders);
-  for (const rays of [NEAR_RAYS, FAR_RAYS]) {
-    if (triple !== null) break;
-    addNeighbours(context, finder, finders, rays);
-    triple = findTriple(context, finder, finders);
-    const neighbours = listNeighbours(context, finder, finders).slice(0, MAX_PAIR_COUNT);
-    for (const neighbour of neighbours) {
-      if (triple === null) addNeighbours(context, neighbour, finders, rays);
-      triple ??= findTriple(context, finder, finders) ?? completePair(context, finder, neighbour);
-    }
-  }
-  return triple;
 }
 
 export function searchRow(context: FrameContext, state: SearchState, row: SearchRow): void {
