@@ -9,7 +9,7 @@ import { createTracker } from "./tracker";
 import { spendPart, type WorkBudget } from "./work-budget";
 
 /** About 25 ms on Hermes, whatever the frame's size. */
-const FRAME_WORK = 850_000;
+const FRAME_WORK = 900_000;
 const MAX_FOLLOW_WORK = 500_000;
 /** A decoding attempt runs to its end, so none starts without about this much work left. */
 const DECODE_WORK = 150_000;

@@ -9,6 +9,8 @@ export interface Chord {
   y: number;
   /** Luma of the quiet zone. */
   white: number;
+  /** Mean luma of the QR, as a share of `white`. */
+  qrLevel: number;
 }
 
 /** The pixels `left` to `right` (exclusive) of row `y`. */
@@ -20,34 +22,35 @@ export interface RowSpan {
 }
 
 /** The smallest luma step over two pixels that is an edge: above noise, and above shading. */
-const MIN_EDGE_STEP = 18;
-const MIN_EDGE_RATIO = 1.18;
+const MIN_EDGE_STEP = 20;
+const MIN_EDGE_RATIO = 1.22;
 /** A blurred ring at the limit of range still gets this dark, relative to the quiet zone. */
-const MAX_RING_LEVEL = 0.84;
+const MAX_RING_LEVEL = 0.85;
 /** The quiet zone ends where luma falls below this share of its peak, less noise. */
 const QUIET_RUN_LEVEL = 0.95;
 /** Nothing on a label is brighter than its quiet zone, apart from noise and shading. */
-const MAX_RUN_LEVEL = 1.1;
-const MAX_INTERIOR_LEVEL = 1.03;
-const NOISE_ALLOWANCE = 8;
+const MAX_RUN_LEVEL = 1.12;
+/** Three times the sensor's noise, in luma levels. */
+const NOISE_ALLOWANCE = 9;
 /** Shorter chords belong to labels whose dots cannot be resolved. */
 const MIN_CHORD_LENGTH = 15;
 /** A chord is 9 quiet zones long; blur, corners and white modules widen that range. */
-const MIN_LENGTH_PER_RUN = 2.5;
-const MAX_LENGTH_PER_RUN = 18;
+const MIN_LENGTH_PER_RUN = 2;
+const MAX_LENGTH_PER_RUN = 14;
 /** Both ends lie on the same paper, but a can is not evenly lit. */
 const MAX_WHITE_RATIO = 1.2;
 /** The middle of the quiet zone and of the ring, in chord lengths from the chord's end. */
 const BAND_CENTER_OFFSET = 0.055;
-const MIN_QUIET_LEVEL = 0.76;
-/** A QR is half ink, which blurs to about 0.76 of the paper's luma. */
+const MIN_QUIET_LEVEL = 0.68;
+/** A QR is half ink, which blurs to 0.55 to 0.8 of the paper's luma, depending on the tone curve. */
 const MAX_MEAN_LEVEL = 0.9;
-const MIN_BLURRED_MEAN_LEVEL = 0.68;
-const MIN_RESOLVED_MEAN_LEVEL = 0.45;
-const MIN_BLURRED_LEVEL = 0.45;
+const MIN_BLURRED_MEAN_LEVEL = 0.5;
+const MIN_RESOLVED_MEAN_LEVEL = 0.42;
+/** No single sample of a blurred QR is darker. */
+const MIN_BLURRED_LEVEL = 0.38;
 const INTERIOR_SAMPLE_COUNT = 8;
 /** The samples cover this share of the chord, which keeps them off the quiet zone. */
-const INTERIOR_SHARE = 0.63;
+const INTERIOR_SHARE = 0.66;
 
 const WORK = { perPixel: 0.6, edge: 20, pair: 2, profile: 25 };
 const MAX_EDGE_COUNT = 512;
@@ -86,44 +89,44 @@ function measureEdge(
     runLength += 1 + (runLength >> 2);
     luma = data[edge + runLength * direction];
   }
-  if (luma > low) return false;
+  // Beyond either end of `data`, `luma` is undefined and the edge is rejected too.
+  if (!(luma <= low)) return false;
   edgeIndexes[slot] = edge;
   edgeWhites[slot] = white;
   edgeRunLengths[slot] = runLength;
   return true;
 }
 
-/** Tests for dark, bright, mid-grey, bright, dark in the label's proportions. */
-function hasLabelProfile(data: Uint8Array, first: number, last: number, white: number): boolean {
+/** The QR's level, or 0 unless the row is dark, bright, grey, bright, dark in a label's proportions. */
+function measureQrLevel(data: Uint8Array, first: number, last: number, white: number): number {
   const length = last - first + 1;
   const offset = (length * BAND_CENTER_OFFSET) | 0;
   const ringLimit = white * MAX_RING_LEVEL;
-  if (data[first - 1 - offset] > ringLimit || data[last + 1 + offset] > ringLimit) return false;
+  if (data[first - 1 - offset] > ringLimit || data[last + 1 + offset] > ringLimit) return 0;
   const quietLimit = white * MIN_QUIET_LEVEL;
-  if (data[first + offset] < quietLimit || data[last - offset] < quietLimit) return false;
+  if (data[first + offset] < quietLimit || data[last - offset] < quietLimit) return 0;
   const visibility = getModuleVisibility(length);
   const darkest = white * MIN_BLURRED_LEVEL * (1 - visibility) - NOISE_ALLOWANCE;
-  const brightest = white * MAX_INTERIOR_LEVEL + NOISE_ALLOWANCE;
+  const brightest = white + NOISE_ALLOWANCE;
   const step = (length * INTERIOR_SHARE) / (INTERIOR_SAMPLE_COUNT - 1);
   let position = first + (length * (1 - INTERIOR_SHARE)) / 2;
   let sum = 0;
   for (let sample = 0; sample < INTERIOR_SAMPLE_COUNT; sample++) {
     const luma = data[position | 0];
-    if (luma > brightest || luma < darkest) return false;
+    if (luma > brightest || luma < darkest) return 0;
     sum += luma;
     position += step;
   }
   const meanLevel = sum / INTERIOR_SAMPLE_COUNT / white;
   const minMeanLevel =
     MIN_BLURRED_MEAN_LEVEL + (MIN_RESOLVED_MEAN_LEVEL - MIN_BLURRED_MEAN_LEVEL) * visibility;
-  return meanLevel >= minMeanLevel && meanLevel <= MAX_MEAN_LEVEL;
+  return meanLevel >= minMeanLevel && meanLevel <= MAX_MEAN_LEVEL ? meanLevel : 0;
 }
 
 /** Pairs the falling edge in `slot` with the rising edges before it, and returns the work used. */
 function addChords(frame: LumaFrame, span: RowSpan, slot: number, chords: Chord[]): number {
   const last = edgeIndexes[slot];
   const rightWhite = edgeWhites[slot];
-  const minLength = edgeRunLengths[slot] * MIN_LENGTH_PER_RUN;
   const maxLength = (edgeRunLengths[slot] + 0.5) * MAX_LENGTH_PER_RUN;
   const { y, maxChordLength } = span;
   let work = 0;
@@ -132,18 +135,23 @@ function addChords(frame: LumaFrame, span: RowSpan, slot: number, chords: Chord[
     const length = last - first;
     if (length > maxLength || length > maxChordLength) break;
     work += WORK.pair;
-    if (length < minLength || length < MIN_CHORD_LENGTH) continue;
+    if (length < MIN_CHORD_LENGTH) continue;
     const leftWhite = edgeWhites[rising];
     if (leftWhite > rightWhite * MAX_WHITE_RATIO) continue;
     if (rightWhite > leftWhite * MAX_WHITE_RATIO) continue;
-    const leftRunLength = edgeRunLengths[rising];
-    if (length < leftRunLength * MIN_LENGTH_PER_RUN) continue;
-    if (length > (leftRunLength + 0.5) * MAX_LENGTH_PER_RUN) continue;
+    if (length > (edgeRunLengths[rising] + 0.5) * MAX_LENGTH_PER_RUN) continue;
     const white = (leftWhite + rightWhite) / 2;
     work += WORK.profile;
-    if (hasLabelProfile(frame.data, first, last, white)) {
+    const qrLevel = measureQrLevel(frame.data, first, last, white);
+    if (qrLevel > 0) {
       const rowStart = y * frame.bytesPerRow;
-      chords.push({ left: first - rowStart, right: last + 1 - rowStart, y: y + 0.5, white });
+      chords.push({
+        left: first - rowStart,
+        right: last + 1 - rowStart,
+        y: y + 0.5,
+        white,
+        qrLevel,
+      });
     }
   }
   return work;

@@ -12,13 +12,13 @@ export interface CodewordMatch {
 
 /** Labels correlate by 0.95 or more, also at 2.5 m; one misread link costs 0.07. */
 const MIN_CORRELATION = 0.8;
-const MIN_CERTAIN_CORRELATION = 0.86;
+const MIN_CERTAIN_CORRELATION = 0.88;
 /** The nearest other codeword is 8 links away, which is a margin of 0.55 in a clean reading. */
 const MIN_CERTAIN_MARGIN = 0.28;
 /** Standard deviation of the gap levels. Below it, a solid frame's noise could match a codeword. */
-const MIN_GAP_DEVIATION = 0.05;
+const MIN_GAP_DEVIATION = 0.04;
 
-const MATCH_WORK = 2500;
+const MATCH_WORK = 1500;
 const SIDE_PATTERN_COUNT = 2 ** DOTS_PER_SIDE;
 
 const ORIENTED_CODEWORDS = CODEWORDS.flatMap((codeword) =>

@@ -10,11 +10,14 @@ export interface Candidate extends Point {
   radius: number;
   /** Luma of the quiet zone. */
   white: number;
+  /** Expected mean luma of the QR, as a share of `white`. */
+  qrLevel: number;
 }
 
 /** Where rays start, and the luma levels that they expect. */
 interface RayOrigin extends Point {
   white: number;
+  qrLevel: number;
   /** No three adjacent samples inside the QR average less. */
   darkest: number;
 }
@@ -29,32 +32,35 @@ interface RayHit {
 /** Makes the quiet zone and the ring two samples wide each. */
 const STEPS_PER_CHORD = 20;
 /** A chord near a corner is shorter than the label is high. */
-const MAX_VERTICAL_STEP_COUNT = 26;
-const MAX_CENTERED_STEP_COUNT = 19;
-const MIN_HEIGHT_PER_LENGTH = 0.7;
+const MAX_VERTICAL_STEP_COUNT = 36;
+const MAX_CENTERED_STEP_COUNT = 22;
+const MIN_HEIGHT_PER_LENGTH = 0.75;
 
 // Levels and scores are shares of the quiet zone's luma.
 const MAX_LEVEL = 1.07;
 const NOISE_ALLOWANCE = 8;
-const MIN_BLURRED_LEVEL = 0.55;
-const MIN_RESOLVED_LEVEL = 0.2;
+/** How far three adjacent samples of a QR may fall below its mean. */
+const BLURRED_QR_DIP = 0.3;
+const RESOLVED_QR_DIP = 0.5;
 /** Four samples above this are blank paper, which is wider than the quiet zone. */
-const BLANK_LEVEL = 0.96;
+const BLANK_LEVEL = 0.95;
 const QUIET_LEVEL = 0.95;
-const QR_LEVEL = 0.76;
+/** A chord's few samples give the QR's level only while its modules are blurred. */
+const TYPICAL_QR_LEVEL = 0.69;
+const BLURRED_CHORD_TRUST = 0.75;
 /** Contrast beyond this counts less, so that a sharp module does not beat a gap in the ring. */
 const FULL_EDGE_SCORE = 0.22;
 const EXCESS_EDGE_WEIGHT = 0.3;
 const FULL_RIDGE_SCORE = 0.12;
-const DIM_QUIET_WEIGHT = 2.4;
+const DIM_QUIET_WEIGHT = 1.9;
 const QR_LEVEL_WEIGHT = 1.4;
 /** A ray stops after an edge this good, before it can take the label's margin for the quiet zone. */
-const CONCLUSIVE_SCORE = 0.39;
+const CONCLUSIVE_SCORE = 0.42;
 /** One ray may pass through a gap in the ring, so only sums of rays face a high threshold. */
-const MIN_RAY_SCORE = 0.06;
-const MIN_SCORE_PER_AXIS = 0.23;
+const MIN_RAY_SCORE = 0.07;
+const MIN_SCORE_PER_AXIS = 0.3;
 const MIN_TOTAL_SCORE = 1.4;
-const ASYMMETRY_WEIGHT = 0.4;
+const ASYMMETRY_WEIGHT = 0.5;
 
 const WORK = { ray: 20, sample: 6 };
 
@@ -65,14 +71,13 @@ const CENTERED_AXES: readonly Point[] = [
   { x: 1, y: 0 },
 ];
 
-/** Arguments are levels: the ring, the quiet zone, the QR just inside it, and the whole ray. */
-function scoreEdge(ring: number, quiet: number, inner: number, mean: number): number {
+/** Arguments are levels: the ring, the quiet zone, the QR just inside it, and the whole ray's error. */
+function scoreEdge(ring: number, quiet: number, inner: number, qrError: number): number {
   const edge = quiet - ring;
   const excess = edge > FULL_EDGE_SCORE ? edge - FULL_EDGE_SCORE : 0;
   const ridge = quiet - inner < FULL_RIDGE_SCORE ? quiet - inner : FULL_RIDGE_SCORE;
   const dimness = quiet < QUIET_LEVEL ? QUIET_LEVEL - quiet : 0;
-  const meanError = mean < QR_LEVEL ? QR_LEVEL - mean : mean - QR_LEVEL;
-  const penalty = DIM_QUIET_WEIGHT * dimness + QR_LEVEL_WEIGHT * meanError;
+  const penalty = DIM_QUIET_WEIGHT * dimness + QR_LEVEL_WEIGHT * (qrError < 0 ? -qrError : qrError);
   return edge - (1 - EXCESS_EDGE_WEIGHT) * excess + ridge - penalty;
 }
 
@@ -85,14 +90,14 @@ function castRay(
   budget: WorkBudget,
 ): RayHit {
   const { data, width, height, bytesPerRow } = frame;
-  const { white } = origin;
+  const { white, qrLevel } = origin;
   const { x: stepX, y: stepY } = step;
   const brightest = white * MAX_LEVEL + NOISE_ALLOWANCE;
   const darkestSum = 3 * origin.darkest;
   const blankSum = 4 * white * BLANK_LEVEL;
   let { x, y } = origin;
   // The last six samples, oldest first: three of the QR, two of the quiet zone, one of the ring.
-  let inner2 = white * QR_LEVEL;
+  let inner2 = white * qrLevel;
   let inner1 = inner2;
   let inner0 = inner2;
   let quiet1 = inner2;
@@ -112,7 +117,7 @@ function castRay(
         (ring1 + ring0) / 2 / white,
         quiet / 2 / white,
         (inner2 + inner1 + inner0) / 3 / white,
-        innerSum / (index + 1) / white,
+        innerSum / (index + 1) / white - qrLevel,
       );
       if (score > bestScore) {
         bestScore = score;
@@ -142,9 +147,12 @@ export function crossCheckChord(
 ): Candidate | null {
   const { white } = chord;
   const length = chord.right - chord.left;
-  const minLevel =
-    MIN_BLURRED_LEVEL + (MIN_RESOLVED_LEVEL - MIN_BLURRED_LEVEL) * getModuleVisibility(length);
-  const origin = { x: chord.left + length / 2, y: chord.y, white, darkest: white * minLevel };
+  const visibility = getModuleVisibility(length);
+  const trust = BLURRED_CHORD_TRUST * (1 - visibility);
+  const qrLevel = TYPICAL_QR_LEVEL + (chord.qrLevel - TYPICAL_QR_LEVEL) * trust;
+  const dip = BLURRED_QR_DIP + (RESOLVED_QR_DIP - BLURRED_QR_DIP) * visibility;
+  const darkest = white * (qrLevel - dip);
+  const origin = { x: chord.left + length / 2, y: chord.y, white, qrLevel, darkest };
   const verticalStep = length / STEPS_PER_CHORD;
   const up = castRay(frame, origin, { x: 0, y: -verticalStep }, MAX_VERTICAL_STEP_COUNT, budget);
   if (up.score < MIN_RAY_SCORE) return null;
@@ -171,5 +179,5 @@ export function crossCheckChord(
     diameterSum += stepCount * step;
   }
   if (score < MIN_TOTAL_SCORE) return null;
-  return { x: origin.x, y: origin.y, radius: diameterSum / axisCount / 2, white };
+  return { x: origin.x, y: origin.y, radius: diameterSum / axisCount / 2, white, qrLevel };
 }

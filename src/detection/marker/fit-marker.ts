@@ -21,7 +21,7 @@ const MIN_CONTRAST = 0.3;
 /** Each pass repeats until its error is `settledError`, and fails if it stays above `maxError`. */
 const SCHEDULE = [
   { pass: COARSE_PASS, maxStepCount: 2, settledError: 0.035, maxError: 0.055 },
-  { pass: FINE_PASS, maxStepCount: 3, settledError: 0.015, maxError: 0.035 },
+  { pass: FINE_PASS, maxStepCount: 4, settledError: 0.012, maxError: 0.035 },
 ];
 
 function alignWarp(frame: LumaFrame, estimate: Warp, budget: WorkBudget): Warp | null {
@@ -38,7 +38,7 @@ function alignWarp(frame: LumaFrame, estimate: Warp, budget: WorkBudget): Warp |
   return warp;
 }
 
-/** Aligns and reads the marker that lies within about 0.13 QR widths of `estimate`. */
+/** Aligns and reads the marker that lies within about 0.1 QR widths of `estimate`. */
 export function fitMarker(frame: LumaFrame, estimate: Warp, budget: WorkBudget): Marker | null {
   const warp = alignWarp(frame, estimate, budget);
   if (warp === null) return null;

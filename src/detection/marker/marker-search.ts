@@ -18,7 +18,7 @@ const ROW_STEP = (Math.sqrt(5) - 1) / 2;
  * Every row looks for chords up to this length, and fewer rows for the multiples below: a label
  * that is twice as large crosses twice as many rows.
  */
-const BASE_CHORD_LENGTH = 62;
+const BASE_CHORD_LENGTH = 70;
 const LENGTH_FACTORS = [1, 2, 1, 4, 1, 2, 1, 20];
 /** A local search crosses the QR with this many rows. */
 const LOCAL_ROWS_PER_QR = 8;

@@ -25,28 +25,27 @@ interface SidePair {
 const DIRECTION_COUNT = 12;
 /** Foreshortening narrows the angle between adjacent sides, but not below 45°. */
 const MIN_DIRECTION_GAP = 3;
-const SKEW_WEIGHT = 0.03;
+const SKEW_WEIGHT = 0.05;
 
 // Lengths are in candidate radii. The range covers a label that is foreshortened by half.
 const PROFILE_START = 0.25;
 const PROFILE_STEP = 0.085;
-const PROFILE_LENGTH = 15;
+const PROFILE_LENGTH = 14;
 /** Averaging along the side evens out both the ring's gaps and the QR's modules. */
 const LANE_COUNT = 5;
 const LANE_SPACING = 0.2;
 
 // Levels are shares of the quiet zone's luma.
-const QUIET_LEVEL = 0.98;
-const QUIET_ERROR_WEIGHT = 1.8;
+const QUIET_ERROR_WEIGHT = 2;
 /** The label's margin looks like a quiet zone, except that the ring inside it is darker than a QR. */
-const MIN_QR_LEVEL = 0.68;
-const DARK_QR_WEIGHT = 1.6;
-const MARGIN_WEIGHT = 0.3;
-const EDGE_OFFSET = 0.3;
-/** Four sides of a label score about 0.3 each. */
-const MIN_OUTLINE_SCORE = 0.4;
+const MAX_QR_DIP = 0.06;
+const DARK_QR_WEIGHT = 1.5;
+/** The ring's inner edge lies this many steps beyond the quiet zone's outer sample. */
+const EDGE_OFFSET = 0.25;
+/** Four sides of a label score about 0.3 each, and less when blurred. */
+const MIN_OUTLINE_SCORE = 0.2;
 
-const OUTLINE_WORK = 4500;
+const OUTLINE_WORK = 5000;
 
 const profile = new Float64Array(PROFILE_LENGTH);
 
@@ -76,13 +75,14 @@ function sampleProfile(frame: LumaFrame, candidate: Candidate, angle: number): v
 
 function findSide(frame: LumaFrame, candidate: Candidate, angle: number): Side {
   sampleProfile(frame, candidate, angle);
+  const minQrLevel = candidate.qrLevel - MAX_QR_DIP;
   let bestScore = -Infinity;
   let bestIndex = 0;
   // `index` is the outer of the quiet zone's two samples.
-  for (let index = 3; index < PROFILE_LENGTH - 2; index++) {
-    const quietError = Math.abs((profile[index - 1] + profile[index]) / 2 - QUIET_LEVEL);
-    const qrDarkness = Math.max(0, MIN_QR_LEVEL - Math.min(profile[index - 3], profile[index - 2]));
-    const ring = profile[index + 1] + MARGIN_WEIGHT * (profile[index + 1] - profile[index + 2]);
+  for (let index = 3; index < PROFILE_LENGTH - 1; index++) {
+    const quietError = Math.abs((profile[index - 1] + profile[index]) / 2 - 1);
+    const qrDarkness = Math.max(0, minQrLevel - Math.min(profile[index - 3], profile[index - 2]));
+    const ring = profile[index + 1];
     const score = 1 - ring - QUIET_ERROR_WEIGHT * quietError - DARK_QR_WEIGHT * qrDarkness;
     if (score > bestScore) {
       bestScore = score;

@@ -44,31 +44,33 @@ const APPARENT_EDGE = RING_INNER_HALF_WIDTH + 0.005;
 const MIN_GAP_STRENGTH = 0.15;
 const GAP_WEIGHT = 2;
 
-function createEdgeLines(stepsPerDirection: number): SampleLine[] {
-  const reach = stepsPerDirection * EDGE_STEP;
+function createEdgeLines(inwardStepCount: number, outwardStepCount: number): SampleLine[] {
   return Array.from({ length: DOTS_PER_SIDE - 1 }, (_, index) => {
     const u = (index + 1) * DOT_PITCH - RING_CENTER_HALF_WIDTH;
     // Staggering the lines averages out the rounding of a sharp edge to the nearest sample.
     const v = -RING_INNER_HALF_WIDTH - (((index % 3) - 1) * EDGE_STEP) / 3;
     return {
-      start: { u, v: v + reach },
-      end: { u, v: v - reach },
-      sampleCount: 2 * stepsPerDirection + 1,
+      start: { u, v: v + inwardStepCount * EDGE_STEP },
+      end: { u, v: v - outwardStepCount * EDGE_STEP },
+      sampleCount: inwardStepCount + outwardStepCount + 1,
     };
   });
 }
 
-/** Captures an edge within 0.13 QR widths. Edges alone say little about curvature. */
+/**
+ * Captures a ring within 0.1 QR widths. Its lines end early on the outside, where the label's own
+ * edge looks like the ring's. Edges alone say little about curvature, hence the damping.
+ */
 export const COARSE_PASS: AlignmentPass = {
-  edgeLines: createEdgeLines(4),
-  outlierDistance: 0.12,
-  damping: [0.01, 0.01, 0.01, 3, 0.3, 3],
+  edgeLines: createEdgeLines(5, 3),
+  outlierDistance: 0.3,
+  damping: [0.01, 0.5, 0.5, 10, 2, 10],
   usesGaps: false,
   work: 5000,
 };
 
 export const FINE_PASS: AlignmentPass = {
-  edgeLines: createEdgeLines(3),
+  edgeLines: createEdgeLines(3, 3),
   outlierDistance: 0.06,
   damping: [0.01, 0.01, 0.01, 0.15, 0.15, 0.15],
   usesGaps: true,

@@ -33,10 +33,10 @@ const MAX_QUIET_DEVIATION = 0.16;
 const MIN_QR_LEVEL = 0.3;
 const MAX_QR_LEVEL = 0.8;
 /** Limits the vote of one link, so that a sharp side does not outweigh a motion-blurred one. */
-const MIN_GAP_LEVEL = -0.1;
-const MAX_GAP_LEVEL = 0.35;
+const MIN_GAP_LEVEL = -0.05;
+const MAX_GAP_LEVEL = 0.28;
 
-const READING_WORK = 3500;
+const READING_WORK = 2000;
 
 const samples = new Float64Array(RING_LINE.sampleCount);
 
