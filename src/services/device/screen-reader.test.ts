@@ -7,6 +7,7 @@ vi.mock("react-native", () => ({
   Platform: {},
   AccessibilityInfo: {
     addEventListener: vi.fn(),
+    sendAccessibilityEvent: vi.fn(),
     announceForAccessibility: vi.fn(),
     announceForAccessibilityWithOptions: vi.fn(),
   },
@@ -26,8 +27,8 @@ function announce(text) {
   void screenReader.announce({ text, language: "en" }).then(() => finishedTexts.push(text));
 }
 
-async function emitFinished(announcement) {
-  AccessibilityInfo.addEventListener.mock.lastCall[1]({ announcement, success: true });
+async function emitFinished(announcement, success = true) {
+  AccessibilityInfo.addEventListener.mock.lastCall[1]({ announcement, success });
   await flushMicrotasks();
 }
 
@@ -60,6 +61,23 @@ describe("VoiceOver", () => {
     await flushMicrotasks();
     expect(finishedTexts).toEqual(["Oats"]);
   });
+
+  it("repeats an announcement that the app's focus move cuts off", async () => {
+    announce("Contains milk");
+    screenReader.moveFocus({});
+    await emitFinished("Contains milk", false);
+    expect(finishedTexts).toEqual([]);
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+      ["Contains milk", { queue: true }],
+      ["Contains milk", { queue: true }],
+    ]);
+  });
+
+  it("does not repeat an announcement that the user cuts off", async () => {
+    announce("Contains milk");
+    await emitFinished("Contains milk", false);
+    expect(finishedTexts).toEqual(["Contains milk"]);
+  });
 });
 
 describe("TalkBack", () => {
@@ -79,4 +97,11 @@ describe("TalkBack", () => {
     await clock.advance(3000);
     expect(finishedTexts).toEqual(["Food", longText]);
   });
+});
+
+it.each(["ios", "android"])("moves focus on %s", (platform) => {
+  setUp(platform);
+  const element = {};
+  screenReader.moveFocus(element);
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(element, "focus");
 });
