@@ -1,3 +1,4 @@
+import type { Point } from "../geometry";
 import { findFinderRunsAlong } from "./finder-runs";
 import { isSimilar, MAX_SIZE_RATIO } from "./group-finders";
 import { measureFinder, SAMPLES_PER_MODULE } from "./measure-finder";
@@ -26,9 +27,8 @@ export const NEAR_RAYS: RayFan = { start: 6, end: 54, slopes: [0, 0.06, -0.06] }
 /** Versions 10 to 40. */
 export const FAR_RAYS: RayFan = { start: 42, end: 184, slopes: [0, 0.02, -0.02] };
 
-/** Whether a point lies within one of `finders`. */
-export function isKnownFinder(finders: readonly Finder[], x: number, y: number): boolean {
-  return finders.some((finder) => getModuleDistance(finder, { x, y }) < RING_RADIUS);
+export function findFinderAt(finders: readonly Finder[], point: Point): Finder | undefined {
+  return finders.find((finder) => getModuleDistance(finder, point) < RING_RADIUS);
 }
 
 /** Steps along the u axis of `ray` to the edge of the frame. */
@@ -78,6 +78,6 @@ export function addNeighbours(
         fan,
       );
     }
-    if (finder !== null && !isKnownFinder(finders, finder.x, finder.y)) finders.push(finder);
+    if (finder !== null && !findFinderAt(finders, finder)) finders.push(finder);
   }
 }

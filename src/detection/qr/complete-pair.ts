@@ -1,12 +1,10 @@
 import { alignFinder } from "./align-finder";
-import { getFinderDistance, type FinderTriple } from "./finder-triple";
+import { getFinderDistance, isConfirmed, type FinderTriple } from "./finder-triple";
 import { createTripleAtCorner } from "./group-finders";
 import { toModuleOffset, translateBasis, type ModuleBasis } from "./module-basis";
 import { createFinder, refineFinder, type Finder } from "./refine-finder";
 import type { FrameContext } from "./sample-lattice";
 
-/** A predicted finder is no evidence, so both timing patterns must be present; one gives 0.5. */
-const MIN_TIMING_CORRELATION = 0.7;
 /** Two finders share a side when the smaller offset between them is below this share. */
 const MAX_SIDE_SLOPE = 0.4;
 
@@ -57,9 +55,8 @@ export function completePair(
     const triple =
       createTripleAtCorner(context, corner, one, other) ??
       createTripleAtCorner(context, corner, other, one);
-    if (triple && triple.timingCorrelation > (best?.timingCorrelation ?? MIN_TIMING_CORRELATION)) {
-      best = triple;
-    }
+    if (triple && triple.timingCorrelation > (best?.timingCorrelation ?? 0)) best = triple;
   }
-  return best;
+  // A predicted finder is no evidence, so both timing patterns must be present.
+  return isConfirmed(best) ? best : null;
 }

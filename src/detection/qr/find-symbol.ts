@@ -1,6 +1,6 @@
 import { addNeighbours, FAR_RAYS, NEAR_RAYS, type RayFan } from "./cast-rays";
 import { completePair } from "./complete-pair";
-import type { FinderTriple } from "./finder-triple";
+import { selectBestTriple, type FinderTriple } from "./finder-triple";
 import { findTripleAtCorner, listNeighbours } from "./group-finders";
 import type { Finder } from "./refine-finder";
 import type { FrameContext } from "./sample-lattice";
@@ -13,22 +13,20 @@ const MAX_PAIR_COUNT = 2;
 /** The symbol that `finder` forms with two more of `finders`. */
 function findTriple(context: FrameContext, finder: Finder, finders: Finder[]): FinderTriple | null {
   if (finders.length < 3) return null;
-  for (const corner of [finder, ...listNeighbours(context, finder, finders)]) {
-    const triple = findTripleAtCorner(context, corner, finders);
-    if (triple !== null) return triple;
-  }
-  return null;
+  const corners = [finder, ...listNeighbours(context, finder, finders)];
+  return selectBestTriple(corners, (corner) => findTripleAtCorner(context, corner, finders));
 }
 
+/** Casts rays from `finder`, then from its neighbours, and last predicts the third finder. */
 function findTripleWithRays(context: FrameContext, finder: Finder, finders: Finder[], fan: RayFan) {
   addNeighbours(context, finder, finders, fan);
-  let triple = findTriple(context, finder, finders);
-  for (const neighbour of listNeighbours(context, finder, finders).slice(0, MAX_PAIR_COUNT)) {
-    if (triple !== null || context.budget.remaining <= 0) break;
-    addNeighbours(context, neighbour, finders, fan);
-    triple = findTriple(context, finder, finders) ?? completePair(context, finder, neighbour);
-  }
-  return triple;
+  const neighbours = listNeighbours(context, finder, finders).slice(0, MAX_PAIR_COUNT);
+  return selectBestTriple([finder, ...neighbours], (origin) => {
+    if (origin === finder) return findTriple(context, finder, finders);
+    if (context.budget.remaining <= 0) return null;
+    addNeighbours(context, origin, finders, fan);
+    return findTriple(context, finder, finders) ?? completePair(context, finder, origin);
+  });
 }
 
 /** Looks for the rest of the symbol of `finder`. The finders that it meets are added to `finders`. */
@@ -39,7 +37,6 @@ export function findSymbol(
 ): FinderTriple | null {
   const context = { frame, budget: { remaining: MAX_SYMBOL_WORK } };
   const triple =
-    findTriple(context, finder, finders) ??
     findTripleWithRays(context, finder, finders, NEAR_RAYS) ??
     findTripleWithRays(context, finder, finders, FAR_RAYS);
   budget.remaining -= MAX_SYMBOL_WORK - context.budget.remaining;

@@ -26,8 +26,10 @@ export const MAX_MODULE_COUNT = 177;
 const MODULES_PER_VERSION = 4;
 /** Relative error of the module size that a finder pattern gives. */
 const MODULE_SIZE_TOLERANCE = 0.13;
-/** Heavy blur lowers a symbol's correlation to this; finders of adjacent symbols give less. */
+/** Heavy blur or damage lowers a true symbol's correlation to this. */
 const MIN_TIMING_CORRELATION = 0.35;
+/** One timing pattern alone gives 0.5, and random modules in place of the other add little. */
+const CONFIRMED_TIMING_CORRELATION = 0.7;
 /** The finders' distance decides between module counts whose correlations are this close. */
 const DISTANCE_ERROR_WEIGHT = 0.25;
 const TIMING_SEGMENT_LENGTH = 5;
@@ -69,6 +71,18 @@ function sampleTimingPattern(
   return values;
 }
 
+/** Correlation of successive differences with light, dark, light. Differences remove lighting. */
+function correlateWithTiming(values: number[]): number {
+  let product = 0;
+  let energy = 1;
+  for (let index = 1; index < values.length; index++) {
+    const difference = values[index] - values[index - 1];
+    product += index % 2 === 0 ? difference : -difference;
+    energy += difference * difference;
+  }
+  return product / Math.sqrt((values.length - 1) * energy);
+}
+
 function getTimingCorrelation(
   context: FrameContext,
   [topLeft, topRight, bottomLeft]: readonly Finder[],
@@ -78,17 +92,8 @@ function getTimingCorrelation(
     sampleTimingPattern(context, topLeft, topRight, moduleCount),
     sampleTimingPattern(context, transposeBasis(topLeft), transposeBasis(bottomLeft), moduleCount),
   ];
-  let correlation = 0;
-  let energy = 1;
-  for (const values of lines) {
-    for (let index = 1; index < values.length; index++) {
-      const difference = values[index] - values[index - 1];
-      correlation += index % 2 === 0 ? difference : -difference;
-      energy += difference * difference;
-    }
-  }
-  const differenceCount = 2 * (lines[0].length - 1);
-  return (topLeft.isInverted ? -correlation : correlation) / Math.sqrt(differenceCount * energy);
+  const correlation = (correlateWithTiming(lines[0]) + correlateWithTiming(lines[1])) / 2;
+  return topLeft.isInverted ? -correlation : correlation;
 }
 
 /** Modules between two finders. The geometric mean is exact under perspective. */
@@ -116,6 +121,25 @@ export function createFinderTriple(
       best = { topLeft, topRight, bottomLeft, moduleCount: count, timingCorrelation };
       bestScore = score;
     }
+  }
+  return best;
+}
+
+/** Whether both timing patterns are present. Finders of adjacent symbols can pass a weaker test. */
+export function isConfirmed(triple: FinderTriple | null): boolean {
+  return triple !== null && triple.timingCorrelation > CONFIRMED_TIMING_CORRELATION;
+}
+
+/** Runs `attempts` until one gives a confirmed triple, else returns the best of them. */
+export function selectBestTriple<Attempt>(
+  attempts: readonly Attempt[],
+  createTriple: (attempt: Attempt) => FinderTriple | null,
+): FinderTriple | null {
+  let best: FinderTriple | null = null;
+  for (const attempt of attempts) {
+    const triple = createTriple(attempt);
+    if (isConfirmed(triple)) return triple;
+    if (triple && triple.timingCorrelation > (best?.timingCorrelation ?? 0)) best = triple;
   }
   return best;
 }

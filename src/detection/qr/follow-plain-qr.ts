@@ -7,14 +7,14 @@ import { SAMPLES_PER_MODULE } from "./measure-finder";
 import { getModuleDistance, getModuleSize } from "./module-basis";
 import { createPlainQr, type PlainQr } from "./plain-qr";
 import { refineFinder, SLIPPED_CONTRAST_RATIO, type Finder } from "./refine-finder";
-import { searchRow, type SearchState } from "./row-search";
+import { createSearchState, searchRow } from "./row-search";
 import type { FrameContext } from "./sample-lattice";
 
 /** Motion between frames, in symbol widths. A neighbouring symbol is more than one width away. */
 const MAX_MOTION = 0.6;
 /** Rows are this many modules apart, so that one passes near the middle of each finder's core. */
 const ROW_SPACING = 1.5;
-/** Following may exceed the frame's budget by this much, since a lost track costs more. */
+/** Spent even beyond the frame's budget, since finding a lost symbol again costs more. */
 const MAX_SEARCH_WORK = 60_000;
 
 function refitFinder(context: FrameContext, previous: Finder): Finder | null {
@@ -35,15 +35,18 @@ function refitTriple(context: FrameContext, previous: FinderTriple): FinderTripl
       : [],
   );
   if (shifts.length < 2) return null;
-  const shiftX = (shifts[0].x + shifts[1].x) / 2;
-  const shiftY = (shifts[0].y + shifts[1].y) / 2;
+  function moveWithOthers(finder: Finder): Finder {
+    const x = finder.x + (shifts[0].x + shifts[1].x) / 2;
+    const y = finder.y + (shifts[0].y + shifts[1].y) / 2;
+    return { ...finder, x, y };
+  }
   const [topLeft, topRight, bottomLeft] = previousFinders.map(
-    (finder, index) => finders[index] ?? { ...finder, x: finder.x + shiftX, y: finder.y + shiftY },
+    (finder, index) => finders[index] ?? moveWithOthers(finder),
   );
   return { ...previous, topLeft, topRight, bottomLeft };
 }
 
-function isSameSymbol(previous: PlainQr, code: PlainQr): boolean {
+function isSameTrack(previous: PlainQr, code: PlainQr): boolean {
   const previousCenter = { ...previous.topLeft, ...getQuadCenter(previous.corners) };
   const motion = getModuleDistance(previousCenter, getQuadCenter(code.corners));
   return code.moduleCount === previous.moduleCount && motion < MAX_MOTION * code.moduleCount;
@@ -58,7 +61,7 @@ function searchNearby(context: FrameContext, previous: PlainQr): PlainQr | null 
   const right = Math.min(frame.width, box.x + box.w + margin);
   const stride = Math.max(1, Math.floor(moduleSize / SAMPLES_PER_MODULE));
   const criteria = getLenientCriteria(previous.topLeft.contrast);
-  const state: SearchState = { finders: [], codes: [], excluded: [] };
+  const state = createSearchState([]);
   // Rows alternate above and below the top-left finder, nearest first.
   for (let index = 0; budget.remaining > 0; index++) {
     const distance = Math.ceil(index / 2) * ROW_SPACING * moduleSize;
@@ -66,7 +69,7 @@ function searchNearby(context: FrameContext, previous: PlainQr): PlainQr | null 
     const y = Math.floor(previous.topLeft.y + (index % 2 === 0 ? distance : -distance));
     if (y < 0 || y >= frame.height || right <= left) continue;
     searchRow(context, state, { y, left, right, stride, criteria });
-    const code = state.codes.find((candidate) => isSameSymbol(previous, candidate));
+    const code = state.codes.find((candidate) => isSameTrack(previous, candidate));
     if (code !== undefined) return code;
   }
   return null;

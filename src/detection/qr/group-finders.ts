@@ -1,4 +1,10 @@
-import { createFinderTriple, getFinderDistance, type FinderTriple } from "./finder-triple";
+import {
+  createFinderTriple,
+  getFinderDistance,
+  isConfirmed,
+  selectBestTriple,
+  type FinderTriple,
+} from "./finder-triple";
 import {
   getModuleArea,
   getModuleDistance,
@@ -28,8 +34,8 @@ export function isSimilar(first: number, second: number, maxRatio: number): bool
   return first < maxRatio * second && second < maxRatio * first;
 }
 
-/** Relabels the axes of `finder` to follow `expected`. A round finder has none, and is refitted. */
-function orientFinder(context: FrameContext, finder: Finder, expected: ModuleBasis): Finder | null {
+/** Relabels the axes of `finder` to follow those of `expected`; null if they are askew. */
+function orientFinder(finder: Finder, expected: ModuleBasis): Finder | null {
   let basis: ModuleBasis = finder;
   for (let side = 0; side < 4; side++, basis = rotateBasis(basis)) {
     const { u, v } = toModuleOffset(basis, { x: basis.x + expected.ux, y: basis.y + expected.uy });
@@ -37,9 +43,19 @@ function orientFinder(context: FrameContext, finder: Finder, expected: ModuleBas
       return createFinder(basis, finder.isInverted, finder.contrast);
     }
   }
+  return null;
+}
+
+/** A round finder has no axes of its own, so it is fitted again with those of `expected`. */
+function refitRoundFinder(context: FrameContext, finder: Finder, expected: ModuleBasis) {
   return refineFinder(context, { ...expected, x: finder.x, y: finder.y }, finder.isInverted);
 }
 
+function createTripleOfAll(context: FrameContext, finders: (Finder | null)[]) {
+  return finders.every((finder) => finder !== null) ? createFinderTriple(context, finders) : null;
+}
+
+/** Null unless `right` and `below` form two equal legs at a right angle, in clockwise order. */
 export function createTripleAtCorner(
   context: FrameContext,
   corner: Finder,
@@ -63,8 +79,17 @@ export function createTripleAtCorner(
   const second = toModuleOffset(corner, below);
   const lengths = Math.hypot(first.u, first.v) * Math.hypot(second.u, second.v);
   if (Math.abs(first.u * second.u + first.v * second.v) > MAX_LEG_COSINE * lengths) return null;
-  const finders = [corner, right, below].map((finder) => orientFinder(context, finder, legs));
-  return finders.every((finder) => finder !== null) ? createFinderTriple(context, finders) : null;
+  const finders = [corner, right, below];
+  const triple = createTripleOfAll(
+    context,
+    finders.map((finder) => orientFinder(finder, legs)),
+  );
+  if (isConfirmed(triple)) return triple;
+  const round = createTripleOfAll(
+    context,
+    finders.map((finder) => refitRoundFinder(context, finder, legs)),
+  );
+  return isConfirmed(round) ? round : triple;
 }
 
 /** The nearest of `finders` that could belong to the same symbol as `origin`, nearest first. */
@@ -85,20 +110,18 @@ export function listNeighbours(
     .slice(0, MAX_NEIGHBOUR_COUNT);
 }
 
-/** The smallest symbol that has `corner` at its top left and two more of `finders`. */
+/** The symbol that has `corner` at its top left and two more of `finders`. */
 export function findTripleAtCorner(
   context: FrameContext,
   corner: Finder,
   finders: readonly Finder[],
 ): FinderTriple | null {
   const neighbours = listNeighbours(context, corner, finders);
-  for (const right of neighbours) {
-    for (const below of neighbours) {
-      if (context.budget.remaining <= 0) return null;
+  return selectBestTriple(neighbours, (right) =>
+    selectBestTriple(neighbours, (below) => {
+      if (right === below || context.budget.remaining <= 0) return null;
       context.budget.remaining -= WORK_PER_COMPARISON;
-      const triple = right === below ? null : createTripleAtCorner(context, corner, right, below);
-      if (triple !== null) return triple;
-    }
-  }
-  return null;
+      return createTripleAtCorner(context, corner, right, below);
+    }),
+  );
 }

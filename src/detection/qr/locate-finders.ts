@@ -7,7 +7,7 @@ import { refineFinder, SLIPPED_CONTRAST_RATIO, type Finder } from "./refine-find
 import type { FrameContext } from "./sample-lattice";
 
 /** Assumed module counts, likeliest first. Each finds the versions within 12 % of it. */
-const ASSUMED_MODULE_COUNTS = [29, 33, 39, 49, 61];
+const ASSUMED_MODULE_COUNTS = [31, 39, 49, 61];
 
 function hasEvenContrast({ topLeft, topRight, bottomLeft }: FinderTriple): boolean {
   const contrasts = [topLeft.contrast, topRight.contrast, bottomLeft.contrast];

@@ -1,8 +1,7 @@
 import type { BoundingBox, LumaFrame } from "../detector";
 import type { WorkBudget } from "../work-budget";
 import type { PlainQr } from "./plain-qr";
-import { refineFinder, type Finder } from "./refine-finder";
-import { searchRow, type SearchState } from "./row-search";
+import { createSearchState, searchRow } from "./row-search";
 
 export interface PlainQrSearch {
   /** Searches until `budget` is spent, from where the last call stopped. */
@@ -11,8 +10,8 @@ export interface PlainQrSearch {
 }
 
 /**
- * One cycle of the search, from large symbols to small. Large modules need fewer rows and fewer
- * pixels of each, and a higher threshold, since noise has more room to reach it within a run.
+ * One cycle of the search, from large symbols to small. A pass finds modules of 1.25 × `stride`
+ * pixels or more. The last has a low threshold, for the smallest symbols and for dim ones.
  */
 const PASSES = [
   { stride: 5, rowSpacing: 48, minSwing: 32 },
@@ -25,21 +24,14 @@ const MAX_ASYMMETRY = 0.3;
 const ROW_OFFSET_STEP = 0.618;
 /** A small frame is covered completely by this many cycles, so more would repeat rows. */
 const MAX_CYCLES_PER_FRAME = 13;
-/** Finders without a symbol that the next frame looks at again. */
-const MAX_RETAINED_FINDER_COUNT = 8;
 
 export function createPlainQrSearch(): PlainQrSearch {
   let passIndex = 0;
   let rowIndex = 0;
-  let retainedFinders: Finder[] = [];
 
   function search(frame: LumaFrame, excluded: readonly BoundingBox[], budget: WorkBudget) {
-    if (budget.remaining <= 0) return [];
     const context = { frame, budget };
-    const finders = retainedFinders
-      .map((finder) => refineFinder(context, finder, finder.isInverted))
-      .filter((finder) => finder !== null);
-    const state: SearchState = { finders, codes: [], excluded: [...excluded] };
+    const state = createSearchState(excluded);
     const endPassIndex = passIndex + MAX_CYCLES_PER_FRAME * PASSES.length;
     while (budget.remaining > 0 && passIndex < endPassIndex) {
       const { stride, rowSpacing, minSwing } = PASSES[passIndex % PASSES.length];
@@ -55,14 +47,12 @@ export function createPlainQrSearch(): PlainQrSearch {
         rowIndex = 0;
       }
     }
-    retainedFinders = state.finders.slice(-MAX_RETAINED_FINDER_COUNT);
     return state.codes;
   }
 
   function reset() {
     passIndex = 0;
     rowIndex = 0;
-    retainedFinders = [];
   }
 
   return { search, reset };

@@ -1,13 +1,13 @@
 import type { BoundingBox } from "../detector";
-import { containsPoint, getBoundingBox } from "../geometry";
+import { containsPoint, getBoundingBox, type Point } from "../geometry";
+import { findFinderAt } from "./cast-rays";
+import { findSymbol } from "./find-symbol";
 import {
   findFinderRuns,
   getLenientCriteria,
   type FinderRun,
   type RunCriteria,
 } from "./finder-runs";
-import { isKnownFinder } from "./cast-rays";
-import { findSymbol } from "./find-symbol";
 import type { FinderTriple } from "./finder-triple";
 import {
   measureFinder,
@@ -20,16 +20,18 @@ import type { Finder } from "./refine-finder";
 import type { FrameContext } from "./sample-lattice";
 
 /** What a search has found in one frame. */
-export interface SearchState {
+interface SearchState {
   /** Finders that belong to no symbol yet. */
   finders: Finder[];
+  /** Finders from which the search for a symbol has failed. */
+  failedFinders: Finder[];
   codes: PlainQr[];
   /** Regions in which finders are ignored; each found symbol adds its own. */
   excluded: BoundingBox[];
 }
 
 /** Pixels `left` to `right` (exclusive) of row `y`, of which every `stride`th is read. */
-export interface SearchRow {
+interface SearchRow {
   y: number;
   left: number;
   right: number;
@@ -43,8 +45,16 @@ const COLUMN_REACH = 9;
 const MIN_MODULE_SAMPLE_COUNT = 1.2;
 const WORK_PER_CANDIDATE = 60;
 
+export function createSearchState(excluded: readonly BoundingBox[]): SearchState {
+  return { finders: [], failedFinders: [], codes: [], excluded: [...excluded] };
+}
+
 /** Checks the column through a row's profile, which rejects most text and all bar codes. */
-function checkColumn({ frame, budget }: FrameContext, row: SearchRow, run: FinderRun) {
+function checkColumn(
+  { frame, budget }: FrameContext,
+  row: SearchRow,
+  run: FinderRun,
+): FinderCandidate | null {
   const x = row.left + run.center * row.stride + 0.5;
   const moduleSize = run.moduleSize * row.stride;
   const step = Math.max(1, Math.floor(moduleSize / SAMPLES_PER_MODULE));
@@ -61,25 +71,27 @@ function checkColumn({ frame, budget }: FrameContext, row: SearchRow, run: Finde
   for (const columnRun of runs) columnRun.center -= aboveCount;
   const central = selectCentralRun(runs, run.isInverted);
   if (central === undefined) return null;
-  const candidate: FinderCandidate = {
+  return {
     x,
     y: row.y + central.center * step + 0.5,
     moduleSize: Math.sqrt(moduleSize * central.moduleSize * step),
     isInverted: run.isInverted,
     contrast: Math.min(run.contrast, central.contrast),
   };
-  return candidate;
 }
 
-function isExcluded(state: SearchState, x: number, y: number): boolean {
+function isExcluded(state: SearchState, { x, y }: Point): boolean {
   return state.excluded.some((box) => containsPoint(box, x, y));
 }
 
-function addCode(state: SearchState, triple: FinderTriple): void {
+function addCode(state: SearchState, triple: FinderTriple): boolean {
+  // A ray can lead from one symbol into an excluded neighbour.
+  if (isExcluded(state, triple.topLeft)) return false;
   const code = createPlainQr(triple);
   state.codes.push(code);
   state.excluded.push(getBoundingBox(code.corners));
-  state.finders = state.finders.filter(({ x, y }) => !isExcluded(state, x, y));
+  state.finders = state.finders.filter((finder) => !isExcluded(state, finder));
+  return true;
 }
 
 export function searchRow(context: FrameContext, state: SearchState, row: SearchRow): void {
@@ -96,13 +108,11 @@ export function searchRow(context: FrameContext, state: SearchState, row: Search
     budget.remaining -= WORK_PER_CANDIDATE;
     const candidate = checkColumn(context, row, run);
     if (candidate === null) continue;
-    const { x, y } = candidate;
-    if (isExcluded(state, x, y) || isKnownFinder(state.finders, x, y)) continue;
-    const finder = measureFinder(context, candidate);
+    if (isExcluded(state, candidate) || findFinderAt(state.failedFinders, candidate)) continue;
+    const finder = findFinderAt(state.finders, candidate) ?? measureFinder(context, candidate);
     if (finder === null) continue;
-    state.finders.push(finder);
+    if (!state.finders.includes(finder)) state.finders.push(finder);
     const triple = findSymbol(context, finder, state.finders);
-    if (triple !== null && !isExcluded(state, triple.topLeft.x, triple.topLeft.y))
-      addCode(state, triple);
+    if (triple === null || !addCode(state, triple)) state.failedFinders.push(finder);
   }
 }
