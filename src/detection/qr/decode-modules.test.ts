@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { createLargeBudget } from "../../../test/support/label-scenes";
 import { createSymbol, PASTA_PAYLOAD, toModuleArray } from "../../../test/support/qr-scenes";
