@@ -1,25 +1,15 @@
-import { spawnSync } from "node:child_process";
 import path from "node:path";
 import { describe, expect, it } from "vitest";
+import { runScript } from "../test/support/run-script";
 
+const SCRIPT_NAME = "validate-content.ts";
 const FIXTURE_DIRECTORY = path.join(__dirname, "../test/fixtures/content");
-
-function runScript(...parameters: string[]) {
-  const scriptPath = path.join(__dirname, "validate-content.ts");
-  const { stdout, stderr, status } = spawnSync(
-    process.execPath,
-    ["--import", "tsx", scriptPath, ...parameters],
-    { encoding: "utf8" },
-  );
-  const lines = stdout.split("\n").filter((line) => line !== "");
-  return { results: lines.map((line) => JSON.parse(line)), stderr, status };
-}
 
 describe("validate:content", () => {
   it("prints one line for each file, and continues after a bad one", () => {
     const names = ["missing.json", "captive-portal.html", "linkset.json", "gs1-product.jsonld"];
     const paths = names.map((name) => path.join(FIXTURE_DIRECTORY, name));
-    const { results, status } = runScript("--language", "fr", ...paths);
+    const { results, status } = runScript(SCRIPT_NAME, "--language", "fr", ...paths);
     expect(results).toMatchObject([
       { path: paths[0], product: null, error: expect.stringMatching(/^unreadable_file: /) },
       { path: paths[1], product: null, error: expect.stringMatching(/^web_page: /) },
@@ -35,11 +25,18 @@ describe("validate:content", () => {
 
   it("selects a product by --url", () => {
     const pagePath = path.join(FIXTURE_DIRECTORY, "shop-page.html");
-    const { results, status } = runScript("--url", "https://id.example/01/9521234500032", pagePath);
+    const { results, status } = runScript(
+      SCRIPT_NAME,
+      "--url",
+      "https://id.example/01/9521234500032",
+      pagePath,
+    );
     expect([results[0].product.name, status]).toEqual(["Amandeldrank", 0]);
   });
 
   it("lists the languages when --language is invalid", () => {
-    expect(runScript("--language", "xx", "a.json").stderr).toContain("Use one of en, fr");
+    expect(runScript(SCRIPT_NAME, "--language", "xx", "a.json").stderr).toContain(
+      "Use one of en, fr",
+    );
   });
 });

@@ -17,7 +17,7 @@ type FetchResponse = Pick<Response, "status" | "headers" | "body">;
 /** The part of `fetch` that the client uses. Both `expo/fetch` and Node's `fetch` fit. */
 export type Fetch = (url: string, options: FetchOptions) => Promise<FetchResponse>;
 
-export interface HttpBody {
+interface HttpBody {
   /** The URL after redirects. */
   url: string;
   chunks: Uint8Array[];
