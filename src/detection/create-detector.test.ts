@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { CODEWORDS } from "@/label-format/codebook";
 import { createPlainQrLabel } from "@/label-format/label";

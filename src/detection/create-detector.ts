@@ -8,22 +8,22 @@ import { toObservation, type Track } from "./track";
 import { createTracker } from "./tracker";
 import { spendPart, type WorkBudget } from "./work-budget";
 
-/** About 25 ms on Hermes, whatever the frame's size. */
+/** About 30 ms on Hermes, whatever the frame's size. */
 const FRAME_WORK = 900_000;
 const MAX_FOLLOW_WORK = 500_000;
-/** A decoding attempt runs to its end, so none starts without about this much work left. */
+/** A decoding attempt runs to its end once started, and takes about this much. */
 const DECODE_WORK = 150_000;
-/** Searching goes on in every frame, however many codes wait to be decoded. */
-const MIN_SEARCH_WORK = 200_000;
+/** Any positive budget starts one attempt, so decoding goes on however many codes are followed. */
+const MIN_DECODE_BUDGET = 1;
+/** Searching goes on too, however many codes wait to be decoded. */
+const MIN_SEARCH_WORK = 250_000;
 /** The marker search needs far more rows, because it finds codes at a quarter of the size. */
 const MARKER_SEARCH_SHARE = 0.8;
 
-/** Checks of decoded symbols come first; the others take turns, nearest first. */
+/** Tracks take turns, nearest first. */
 function compareReadPriority(a: Track, b: Track): number {
   return (
-    Number(b.hasBeenDecoded) - Number(a.hasBeenDecoded) ||
-    b.unreadFrameCount - a.unreadFrameCount ||
-    b.sighting.sideLengthPx - a.sighting.sideLengthPx
+    b.unreadFrameCount - a.unreadFrameCount || b.sighting.sideLengthPx - a.sighting.sideLengthPx
   );
 }
 
@@ -57,22 +57,30 @@ export function createDetector(): Detector {
     tracker.add(plainQrs.map((plainQr) => createQrSighting(frame, plainQr, budget)));
   }
 
+  function readKnownTracks(frame: LumaFrame, budget: WorkBudget): void {
+    const decoded = tracker.getVisibleTracks().filter((track) => track.hasBeenDecoded);
+    const undecoded = tracker.getVisibleTracks().filter((track) => !track.hasBeenDecoded);
+    readTracks(frame, decoded, budget);
+    const decodeBudget = Math.max(MIN_DECODE_BUDGET, budget.remaining);
+    spendPart(budget, decodeBudget, (part) => readTracks(frame, undecoded, part));
+  }
+
+  function findNewTracks(frame: LumaFrame, budget: WorkBudget): Track[] {
+    const known = tracker.getVisibleTracks();
+    const work = Math.max(MIN_SEARCH_WORK, budget.remaining - DECODE_WORK);
+    spendPart(budget, work * MARKER_SEARCH_SHARE, (part) => searchMarkers(frame, part));
+    spendPart(budget, work * (1 - MARKER_SEARCH_SHARE), (part) => searchPlainQrs(frame, part));
+    return tracker.getVisibleTracks().filter((track) => !known.includes(track));
+  }
+
   function detect(frame: LumaFrame): FrameObservation {
     const budget = { remaining: FRAME_WORK };
     spendPart(budget, MAX_FOLLOW_WORK, (part) => tracker.follow(frame, part));
-    const followed = tracker.getVisibleTracks();
-    spendPart(budget, budget.remaining - MIN_SEARCH_WORK - DECODE_WORK, (part) =>
-      readTracks(frame, followed, part),
-    );
-    const searchWork = Math.max(MIN_SEARCH_WORK, budget.remaining - DECODE_WORK);
-    const known = tracker.getVisibleTracks();
-    spendPart(budget, searchWork * MARKER_SEARCH_SHARE, (part) => searchMarkers(frame, part));
-    spendPart(budget, searchWork * (1 - MARKER_SEARCH_SHARE), (part) =>
-      searchPlainQrs(frame, part),
-    );
-    const discovered = tracker.getVisibleTracks().filter((track) => !known.includes(track));
+    const readBudget = budget.remaining - MIN_SEARCH_WORK - DECODE_WORK;
+    spendPart(budget, readBudget, (part) => readKnownTracks(frame, part));
+    const newTracks = findNewTracks(frame, budget);
     spendPart(budget, budget.remaining - DECODE_WORK / 2, (part) =>
-      readTracks(frame, discovered, part),
+      readTracks(frame, newTracks, part),
     );
     const codes = tracker.getVisibleTracks().flatMap((track) => toObservation(track) ?? []);
     return { codes, meanLuma: getMeanLuma(frame) };

@@ -1,5 +1,5 @@
 import type { LumaFrame } from "./detector";
-import type { Quad } from "./geometry";
+import { getQuadCenter, type Point, type Quad } from "./geometry";
 import { fitMarker, type Marker } from "./marker/fit-marker";
 import { createWarpFromCorners, getQrCorners } from "./marker/warp";
 import type { PlainQr } from "./qr/plain-qr";
@@ -24,4 +24,10 @@ export function createQrSighting(frame: LumaFrame, plainQr: PlainQr, budget: Wor
   const marker = fitMarker(frame, createWarpFromCorners(corners), budget);
   if (marker !== null) return createMarkerSighting(frame, marker);
   return { kind: "plain", plainQr, corners, sideLengthPx: getSideLengthPx(corners, frame) };
+}
+
+export function getShift(from: Sighting, to: Sighting): Point {
+  const start = getQuadCenter(from.corners);
+  const end = getQuadCenter(to.corners);
+  return { x: end.x - start.x, y: end.y - start.y };
 }

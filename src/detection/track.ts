@@ -1,8 +1,8 @@
 import type { Codeword } from "@/label-format/codebook";
 import type { CodeObservation } from "./detector";
-import { getBoundingBox, getQuadCenter, type Point } from "./geometry";
+import { getBoundingBox, type Point } from "./geometry";
 import { createQrReader, type QrReader } from "./qr/qr-reader";
-import type { Sighting } from "./sighting";
+import { getShift, type Sighting } from "./sighting";
 
 /** One physical code over consecutive frames. */
 export interface Track {
@@ -65,12 +65,6 @@ export function predictShift({ velocity, missedFrameCount }: Track): Point {
   return { x: velocity.x * frameCount, y: velocity.y * frameCount };
 }
 
-function getShift(from: Sighting, to: Sighting): Point {
-  const start = getQuadCenter(from.corners);
-  const end = getQuadCenter(to.corners);
-  return { x: end.x - start.x, y: end.y - start.y };
-}
-
 /** The distance of `sighting` from the track's predicted position, or null if it is another code. */
 export function getMatchDistance(track: Track, sighting: Sighting): number | null {
   const codeword = sighting.kind === "marker" ? sighting.marker.codeword : null;
@@ -102,6 +96,13 @@ export function continueTrack(track: Track, sighting: Sighting): void {
   track.sighting = sighting;
   track.missedFrameCount = 0;
   track.sightingCount++;
+}
+
+/** The marker search may find the marker of a code that this frame has so far seen as a plain QR. */
+export function addMarker(track: Track, sighting: Sighting): void {
+  if (track.sighting.kind === "marker" || getMatchDistance(track, sighting) === null) return;
+  track.sighting = sighting;
+  track.codeword ??= getCertainCodeword(sighting);
 }
 
 export function isTrackExpired(track: Track): boolean {

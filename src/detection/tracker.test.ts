@@ -73,7 +73,7 @@ describe("tracking", () => {
       const detector = createDetector();
       const [before] = detectSteadily(detector, renderLabels(placeLabel(width)));
       const after = detectClip(
-        Array(4).fill([placeLabel(width, { label: SIMILAR_LABEL })]),
+        Array.from({ length: 4 }, () => [placeLabel(width, { label: SIMILAR_LABEL })]),
         detector,
       );
       expect(before.rawPayload).toBe(OATS_PAYLOAD);

@@ -1,11 +1,12 @@
 import type { LumaFrame } from "./detector";
-import { containsPoint, getBoundingBox, getQuadCenter } from "./geometry";
+import { getQuadCenter } from "./geometry";
 import { fitMarker, type Marker } from "./marker/fit-marker";
 import { searchRegion } from "./marker/marker-search";
 import { translateWarp } from "./marker/warp";
 import { followPlainQr } from "./qr/follow-plain-qr";
-import { createMarkerSighting, createQrSighting, type Sighting } from "./sighting";
+import { createMarkerSighting, createQrSighting, getShift, type Sighting } from "./sighting";
 import {
+  addMarker,
   continueTrack,
   createTrack,
   getMatchDistance,
@@ -55,8 +56,8 @@ function getSearchWindow(track: Track) {
 }
 
 function isSamePosition(a: Sighting, b: Sighting): boolean {
-  const { x, y } = getQuadCenter(a.corners);
-  return containsPoint(getBoundingBox(b.corners), x, y);
+  const shift = getShift(a, b);
+  return Math.hypot(shift.x, shift.y) < Math.min(a.sideLengthPx, b.sideLengthPx) / 2;
 }
 
 export function createTracker(): Tracker {
@@ -77,8 +78,8 @@ export function createTracker(): Tracker {
     );
   }
 
-  function isOccupied(sighting: Sighting): boolean {
-    return getVisibleTracks().some((track) => isSamePosition(sighting, track.sighting));
+  function findOccupant(sighting: Sighting): Track | undefined {
+    return getVisibleTracks().find((track) => isSamePosition(sighting, track.sighting));
   }
 
   function add(sightings: readonly Sighting[]): void {
@@ -89,10 +90,12 @@ export function createTracker(): Tracker {
       }),
     );
     for (const { track, sighting } of matches.sort((a, b) => a.distance - b.distance)) {
-      if (track.missedFrameCount > 0 && !isOccupied(sighting)) continueTrack(track, sighting);
+      if (track.missedFrameCount > 0 && !findOccupant(sighting)) continueTrack(track, sighting);
     }
     for (const sighting of sightings) {
-      if (!isOccupied(sighting)) tracks.push(createTrack(nextTrackId++, sighting));
+      const occupant = findOccupant(sighting);
+      if (occupant === undefined) tracks.push(createTrack(nextTrackId++, sighting));
+      else if (sighting.kind === "marker") addMarker(occupant, sighting);
     }
   }
 

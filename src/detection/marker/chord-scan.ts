@@ -30,6 +30,7 @@ const MAX_RING_LEVEL = 0.85;
 const QUIET_RUN_LEVEL = 0.95;
 /** Nothing on a label is brighter than its quiet zone, apart from noise and shading. */
 const MAX_RUN_LEVEL = 1.12;
+const MAX_INTERIOR_LEVEL = 1.02;
 /** Three times the sensor's noise, in luma levels. */
 const NOISE_ALLOWANCE = 9;
 /** Shorter chords belong to labels whose dots cannot be resolved. */
@@ -38,7 +39,7 @@ const MIN_CHORD_LENGTH = 15;
 const MIN_LENGTH_PER_RUN = 2;
 const MAX_LENGTH_PER_RUN = 14;
 /** Both ends lie on the same paper, but a can is not evenly lit. */
-const MAX_WHITE_RATIO = 1.2;
+const MAX_WHITE_RATIO = 1.27;
 /** The middle of the quiet zone and of the ring, in chord lengths from the chord's end. */
 const BAND_CENTER_OFFSET = 0.055;
 const MIN_QUIET_LEVEL = 0.68;
@@ -107,7 +108,7 @@ function measureQrLevel(data: Uint8Array, first: number, last: number, white: nu
   if (data[first + offset] < quietLimit || data[last - offset] < quietLimit) return 0;
   const visibility = getModuleVisibility(length);
   const darkest = white * MIN_BLURRED_LEVEL * (1 - visibility) - NOISE_ALLOWANCE;
-  const brightest = white + NOISE_ALLOWANCE;
+  const brightest = white * MAX_INTERIOR_LEVEL + NOISE_ALLOWANCE;
   const step = (length * INTERIOR_SHARE) / (INTERIOR_SAMPLE_COUNT - 1);
   let position = first + (length * (1 - INTERIOR_SHARE)) / 2;
   let sum = 0;

@@ -37,7 +37,7 @@ const MAX_CENTERED_STEP_COUNT = 22;
 const MIN_HEIGHT_PER_LENGTH = 0.75;
 
 // Levels and scores are shares of the quiet zone's luma.
-const MAX_LEVEL = 1.07;
+const MAX_LEVEL = 1.13;
 const NOISE_ALLOWANCE = 8;
 /** How far three adjacent samples of a QR may fall below its mean. */
 const BLURRED_QR_DIP = 0.3;
