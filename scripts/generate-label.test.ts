@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -6,6 +6,7 @@ import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { createDetector } from "@/detection/create-detector";
 import { detectSteadily } from "../test/support/label-scenes";
+import { runScript } from "../test/support/run-script";
 import { readWithZxing } from "./detector-benchmark/zxing";
 import { loadLumaFrame } from "./images/load-image";
 
@@ -17,8 +18,7 @@ function runGenerateLabel(options) {
   const flags = Object.entries({ ...defaults, ...options }).map(
     ([name, value]) => `--${name}=${value}`,
   );
-  const script = path.join(__dirname, "generate-label.ts");
-  return spawnSync(process.execPath, ["--import", "tsx", script, ...flags], { encoding: "utf8" });
+  return runScript("generate-label.ts", ...flags);
 }
 
 describe.each([

@@ -41,7 +41,7 @@ async function generateLabel({ url, category, widthMm, outputFile }: Options): P
   const label = createLabel({ payload, category, widthMm });
   await mkdir(path.dirname(outputFile), { recursive: true });
   await writeFile(outputFile, createLabelSvg(label));
-  console.log(`Wrote ${outputFile}: ${label.modules.length} modules, payload ${payload}`);
+  console.log(JSON.stringify({ outputFile, payload, moduleCount: label.modules.length }));
 }
 
 const command = new Command("generate:label")

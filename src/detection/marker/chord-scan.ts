@@ -179,6 +179,7 @@ export function findChords(frame: LumaFrame, span: RowSpan, budget: WorkBudget):
     if (step < minRise && step > minFall) continue;
     const isRising = step > 0;
     if (isRising ? luma < previous * MIN_EDGE_RATIO : previous < luma * MIN_EDGE_RATIO) continue;
+    if (work > budget.remaining) break;
     work += WORK.edge;
     if (!measureEdge(data, index - 1, isRising ? 1 : -1, maxRunLength, risingCount)) continue;
     // A blurred edge spans two steps, and a one-pixel run has both edges at one index.
