@@ -10,11 +10,12 @@ const HISTORY_SETUP = {
 test("a leftward swipe deletes an entry, and Undo restores it", async ({ preview }) => {
   const app = await preview.launchApp(HISTORY_SETUP);
   const { mouse } = app.page;
-  await (await app.waitForText("Drink, yesterday")).hover({ position: { x: 220, y: 5 } });
+  await (await app.waitForText("Drink, yesterday")).hover({ position: { x: 200, y: 5 } });
   const row = await app.page.getByRole("button", { name: "Orange juice" }).boundingBox();
   if (row === null) throw new Error("The row of Orange juice has no bounding box");
   await mouse.down();
   await mouse.move(row.x + 20, row.y + row.height / 2, { steps: 10 });
+  await app.advanceTime(100);
   await mouse.up();
   await app.waitForText("Deleted: Orange juice");
   await app.press("Undo");

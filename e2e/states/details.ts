@@ -26,7 +26,7 @@ function waitForDetails(app: AppDriver) {
 async function typeNote(app: AppDriver) {
   await openEntry(app, "paracetamol");
   await app.press(app.t("details.note.add"));
-  await app.fill(app.t("details.note.label"), "Bathroom cabinet");
+  await app.fill(app.t("details.note.label"), "Top shelf");
 }
 
 export const detailsStates: AppState[] = [

@@ -34,7 +34,7 @@ export const historyStates: AppState[] = [
     path: "/history",
     getStorage: storeProducts([
       { key: "oats" },
-      { key: "paracetamol", ageHours: 3, note: "Bathroom cabinet" },
+      { key: "paracetamol", ageHours: 3, note: "Top shelf" },
       { key: "juice", ageHours: 30 },
       { key: "detergent", ageHours: 100 },
       { key: "shampoo", ageHours: 400 },

@@ -1,6 +1,6 @@
-import Square from "lucide-react-native/icons/square";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Volume2 from "lucide-react-native/icons/volume-2";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -19,9 +19,10 @@ import { useRefresh } from "./use-refresh";
 interface DetailsActionsProps {
   resolved: ResolvedProduct;
   readAll: ReadAll;
+  sectionJump: ReactNode;
 }
 
-export function DetailsActions({ resolved, readAll }: DetailsActionsProps) {
+export function DetailsActions({ resolved, readAll, sectionJump }: DetailsActionsProps) {
   const { t } = useTranslation();
   const { codeId } = resolved.code;
   const keepHistory = useSetting("keepHistory");
@@ -34,7 +35,7 @@ export function DetailsActions({ resolved, readAll }: DetailsActionsProps) {
   const readAllButton = (
     <Button
       variant="accent"
-      icon={readAll.isReading ? Square : Volume2}
+      icon={readAll.isReading ? CircleStop : Volume2}
       label={t(readAll.isReading ? "details.stop" : "details.readAll")}
       onPress={readAll.toggleReading}
     />
@@ -44,6 +45,7 @@ export function DetailsActions({ resolved, readAll }: DetailsActionsProps) {
       {hasRefresh && readAllButton}
       <ButtonGroup>
         {!hasRefresh && readAllButton}
+        {sectionJump}
         {hasNoteEditor && <NoteEditor codeId={codeId} note={resolved.note} />}
         {hasRefresh && <RefreshButton state={refreshState} onPress={refreshProduct} />}
       </ButtonGroup>

@@ -10,6 +10,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useMoveFocus } from "@/components/ui/use-move-focus";
 import { useHistory } from "@/history/history-context";
 import { MAX_NOTE_LENGTH } from "@/history/scan-record";
+import { useSystemState } from "@/services/services-context";
 
 type EditorStep = "closed" | "editing" | "saveFailed" | "confirmingDiscard";
 
@@ -22,6 +23,7 @@ interface NoteEditorProps {
 export function NoteEditor({ codeId, note }: NoteEditorProps) {
   const { t } = useTranslation();
   const history = useHistory();
+  const isScreenReaderEnabled = useSystemState((system) => system.isScreenReaderEnabled);
   const [step, setStep] = useState<EditorStep>("closed");
   const [draft, setDraft] = useState(note);
   const buttonRef = useRef<View>(null);
@@ -75,6 +77,8 @@ export function NoteEditor({ codeId, note }: NoteEditorProps) {
         value={draft}
         error={step === "saveFailed" ? t("history.failure.save") : undefined}
         maxLength={MAX_NOTE_LENGTH}
+        // A screen reader user first hears the heading and the hint.
+        autoFocus={!isScreenReaderEnabled}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -32,17 +32,21 @@ export function ProductOverview({ content, category }: ProductOverviewProps) {
           detail={formatMatchedTerms(matchedTerms)}
         />
       ))}
-      <IconLine
-        icon={CATEGORY_ICONS[category]}
-        text={content.descriptors.map(({ text }) => text).join(", ")}
-      />
-      {content.infoNotices.map(({ kind, text }) => (
-        <IconLine key={kind} icon={NOTICE_ICONS[kind]} text={text} />
-      ))}
+      <View style={[styles.facts, content.warnings.length > 0 && styles.factsBelowWarning]}>
+        <IconLine
+          icon={CATEGORY_ICONS[category]}
+          text={content.descriptors.map(({ text }) => text).join(", ")}
+        />
+        {content.infoNotices.map(({ kind, text }) => (
+          <IconLine key={kind} icon={NOTICE_ICONS[kind]} text={text} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  factsBelowWarning: { marginTop: theme.spacing.xs },
+  facts: { gap: theme.spacing.sm },
   overview: { gap: theme.spacing.md, marginTop: -theme.spacing.md },
 }));

@@ -9,6 +9,7 @@ import { Decoration } from "@/components/ui/decoration";
 import { Icon } from "@/components/ui/icon";
 import { useIsLargeText } from "@/styles/use-large-text";
 import { getLineText, type DisplayedSection, type SectionLine } from "./displayed-sections";
+import { getSectionIcon } from "./section-icons";
 
 interface LineProps {
   line: SectionLine;
@@ -25,7 +26,7 @@ function LineView({ line, language }: LineProps) {
     case "item":
       return (
         <View style={styles.item}>
-          <AppText aria-hidden variant="body" tone="accent" style={styles.bullet}>
+          <AppText aria-hidden tone="accent" style={styles.bullet}>
             •
           </AppText>
           <AppText language={language}>{line.text}</AppText>
@@ -73,6 +74,9 @@ export const SectionView = memo(function SectionView(props: SectionViewProps) {
     <View style={styles.section}>
       {isBeingRead && <Decoration style={styles.readingBar} />}
       <View style={styles.header}>
+        {!isLargeText && (
+          <Icon icon={isBeingRead ? Volume2 : getSectionIcon(section.key)} tone="accent" />
+        )}
         <AppText
           ref={headingRef}
           role="heading"
@@ -81,7 +85,6 @@ export const SectionView = memo(function SectionView(props: SectionViewProps) {
         >
           {section.title.text}
         </AppText>
-        {isBeingRead && !isLargeText && <Icon icon={Volume2} tone="accent" />}
       </View>
       <SectionBody section={section} />
     </View>
@@ -90,7 +93,7 @@ export const SectionView = memo(function SectionView(props: SectionViewProps) {
 
 const styles = StyleSheet.create((theme) => ({
   section: {
-    gap: theme.spacing.sm,
+    gap: theme.spacing.md,
     paddingTop: theme.spacing.lg,
     borderTopWidth: theme.sizes.divider,
     borderTopColor: theme.colors.divider,
@@ -108,11 +111,10 @@ const styles = StyleSheet.create((theme) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
-    gap: theme.spacing.sm,
+    gap: theme.spacing.md,
   },
   item: { flexDirection: "row", gap: theme.spacing.md },
-  bullet: { flexShrink: 0 },
+  bullet: { flexShrink: 0, fontWeight: "900" },
   tableRow: {
     flexDirection: "row",
     flexWrap: "wrap",

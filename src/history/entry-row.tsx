@@ -1,5 +1,6 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Trash from "lucide-react-native/icons/trash";
-import { memo, type RefObject } from "react";
+import { memo, useRef, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type AccessibilityActionEvent } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -9,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { ButtonGroup } from "@/components/ui/button-group";
 import { CATEGORY_ICONS } from "@/components/ui/category-icons";
 import { Control } from "@/components/ui/control";
+import { Icon } from "@/components/ui/icon";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { IconLine } from "@/components/ui/icon-line";
 import { joinSentences } from "@/feedback/join-sentences";
@@ -40,6 +42,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   const { clock } = useServices();
   const history = useHistory();
   const isLargeText = useIsLargeText();
+  const isSlidingRef = useRef(false);
   const allergenAlerts = useSetting("allergenAlerts");
   // With Keep history off, a Refresh could not update the row.
   const canRefresh = useSetting("keepHistory");
@@ -54,6 +57,15 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   ]);
   const actionNames = canRefresh ? (["refresh", "delete"] as const) : (["delete"] as const);
 
+  function openEntry() {
+    // A row that is sliding away must not open its entry.
+    if (!isSlidingRef.current) onOpen(codeId);
+  }
+
+  function setSliding(isSliding: boolean) {
+    isSlidingRef.current = isSliding;
+  }
+
   function refreshEntry() {
     void history.refreshEntry(codeId);
   }
@@ -65,17 +77,17 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
 
   return (
     <>
-      <SwipeToDelete onDelete={() => onDelete(codeId)}>
+      <SwipeToDelete onSlidingChange={setSliding} onDelete={() => onDelete(codeId)}>
         <Control
           ref={controlRef}
           accessibilityLabel={label}
           accessibilityActions={actionNames.map((name) => ({ name, label: t(`history.${name}`) }))}
           onAccessibilityAction={handleAction}
-          onPress={() => onOpen(codeId)}
+          onPress={openEntry}
           style={styles.row(isLargeText)}
         >
           <IconBadge icon={CATEGORY_ICONS[record.category]} />
-          <View style={styles.text}>
+          <View style={[styles.text, !isLargeText && styles.fill]}>
             <View>
               <AppText variant="strong" language={record.language}>
                 {productName}
@@ -86,12 +98,20 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
               <IconLine
                 key={kind}
                 icon={NOTICE_ICONS[kind]}
-                tone={severity === "info" ? "secondaryText" : "warning"}
+                // Many products cannot be checked, and in red they would hide the matches.
+                tone={
+                  severity === "info" || kind === "allergen_unchecked" ? "secondaryText" : "warning"
+                }
                 text={text}
               />
             ))}
             <RefreshStatus state={refreshState} />
           </View>
+          {!isLargeText && (
+            <View style={styles.chevron}>
+              <Icon icon={ChevronRight} tone="secondaryText" />
+            </View>
+          )}
         </Control>
       </SwipeToDelete>
       {isEditing && (
@@ -127,5 +147,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
   }),
   text: { flexShrink: 1, alignSelf: "stretch", gap: theme.spacing.sm },
+  fill: { flex: 1 },
+  chevron: { paddingTop: theme.spacing.md, marginHorizontal: -theme.spacing.xs },
   buttons: { padding: theme.spacing.md, paddingTop: theme.spacing.xs },
 }));

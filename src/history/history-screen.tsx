@@ -1,3 +1,7 @@
+import Check from "lucide-react-native/icons/check";
+import Pencil from "lucide-react-native/icons/pencil";
+import Search from "lucide-react-native/icons/search";
+import Trash from "lucide-react-native/icons/trash";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View, type ListRenderItemInfo, type Text } from "react-native";
@@ -12,6 +16,7 @@ import { TextField } from "@/components/ui/text-field";
 import { navigateBack, TopBar } from "@/components/ui/top-bar";
 import { useElementRefs } from "@/components/ui/use-element-refs";
 import { useMoveFocus } from "@/components/ui/use-move-focus";
+import { useIsLargeText } from "@/styles/use-large-text";
 import { EntryRow } from "./entry-row";
 import { isRowFailure } from "./history";
 import { HistoryBanners } from "./history-banners";
@@ -33,6 +38,7 @@ interface HistoryScreenProps {
 export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
   const { t } = useTranslation();
   const history = useHistory();
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState("");
   const [isEditing, setIsEditing] = useState(false);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -107,6 +113,16 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
     );
   }
 
+  // A plain button is recognised by its icon, which the large-text layout omits.
+  const buttonVariant = isLargeText ? "outline" : "plain";
+  const editButton = (
+    <Button
+      variant={buttonVariant}
+      icon={isEditing ? Check : Pencil}
+      label={t(isEditing ? "history.done" : "history.edit")}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
   const listHeader = (
     <View style={styles.header}>
       <AppText ref={titleRef} role="heading" variant="title">
@@ -117,7 +133,8 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
         <View style={styles.searchArea}>
           <TextField
             label={t("history.search")}
-            accessibilityHint={t("history.searchHint")}
+            icon={Search}
+            placeholder={t("history.searchHint")}
             value={query}
             autoCapitalize="none"
             autoCorrect={false}
@@ -126,13 +143,15 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
             onSubmitEditing={() => moveFocus(countRef, placeholderRef)}
           />
           {matches.length > 0 && (
-            <View style={styles.countRow}>
+            <View style={isLargeText ? styles.countColumn : styles.countRow}>
               <AppText ref={countRef} role="heading" variant="strong" tone="secondaryText">
                 {t("history.count", { count: matches.length })}
               </AppText>
+              {isLargeText && editButton}
               <Button
                 ref={clearButtonRef}
-                variant="plain"
+                variant={buttonVariant}
+                icon={Trash}
                 label={t("history.clearAll")}
                 onPress={() => setIsConfirmingClear(true)}
               />
@@ -152,20 +171,13 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
       />
     </View>
   );
-  const editButton = (
-    <Button
-      variant="plain"
-      label={t(isEditing ? "history.done" : "history.edit")}
-      onPress={() => setIsEditing(!isEditing)}
-    />
-  );
   const clearMessages = [t("history.clearMessage")];
   if (hasUnlistedEntries) clearMessages.push(t("history.clearIncludesUnreadable"));
 
   return (
     <FocusScope initialFocusRef={titleRef}>
       <PageLayout
-        topBar={<TopBar action={hasEntries && editButton} />}
+        topBar={<TopBar action={hasEntries && !isLargeText && editButton} />}
         onAccessibilityEscape={navigateBack}
         renderScrollContainer={({ header, contentContainerStyle }) => (
           <FlatList
@@ -206,7 +218,10 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
 const styles = StyleSheet.create((theme) => ({
   header: { gap: theme.spacing.lg, paddingTop: theme.spacing.sm },
   searchArea: { gap: theme.spacing.sm },
+  countColumn: { gap: theme.spacing.md, paddingVertical: theme.spacing.lg },
   countRow: {
+    // Aligns the label of Clear all, not the edge of its pressed state, with the list.
+    marginRight: -theme.spacing.md,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -26,11 +26,12 @@ function renderDeletePanel() {
 interface SwipeToDeleteProps {
   /** Resolves with whether the entry was deleted. If not, the row slides back. */
   onDelete(): Promise<boolean>;
+  onSlidingChange(isSliding: boolean): void;
   children: ReactNode;
 }
 
 /** Deletes after a leftward swipe across half of the row. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, onSlidingChange, children }: SwipeToDeleteProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   async function handleSwipe() {
@@ -42,7 +43,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeletePanel}
-      onSwipeableOpen={() => void handleSwipe()}
+      onSwipeableOpenStartDrag={() => onSlidingChange(true)}
+      onSwipeableClose={() => onSlidingChange(false)}
+      onSwipeableWillOpen={() => void handleSwipe()}
     >
       {children}
     </Swipeable>

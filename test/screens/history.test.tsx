@@ -136,7 +136,7 @@ describe("deletion", () => {
 
   test("follows a swipe", async () => {
     const app = await renderHistory([OATS]);
-    fireEvent(screen.UNSAFE_getByType(Swipeable), "swipeableOpen");
+    fireEvent(screen.UNSAFE_getByType(Swipeable), "swipeableWillOpen");
     await app.settle();
     expect(app.getSpokenTexts()).toEqual(["Deleted: Rolled oats"]);
   });
