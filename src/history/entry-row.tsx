@@ -51,8 +51,9 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
 
   const label = joinSentences([
     productName,
-    ...summary.notices.map(({ text }) => text),
+    ...summary.warnings.map(({ text }) => text),
     summary.description,
+    ...summary.remarks.map(({ text }) => text),
     ...(refreshState ? [formatRefreshState(refreshState, i18n)] : []),
   ]);
   const actionNames = canRefresh ? (["refresh", "delete"] as const) : (["delete"] as const);
@@ -88,22 +89,15 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         >
           <IconBadge icon={CATEGORY_ICONS[record.category]} />
           <View style={[styles.text, !isLargeText && styles.fill]}>
-            <View>
-              <AppText variant="strong" language={record.language}>
-                {productName}
-              </AppText>
-              <AppText tone="secondaryText">{summary.description}</AppText>
-            </View>
-            {summary.notices.map(({ kind, severity, text }) => (
-              <IconLine
-                key={kind}
-                icon={NOTICE_ICONS[kind]}
-                // Many products cannot be checked, and in red they would hide the matches.
-                tone={
-                  severity === "info" || kind === "allergen_unchecked" ? "secondaryText" : "warning"
-                }
-                text={text}
-              />
+            <AppText variant="strong" language={record.language}>
+              {productName}
+            </AppText>
+            {summary.warnings.map(({ kind, text }) => (
+              <IconLine key={kind} icon={NOTICE_ICONS[kind]} tone="warning" text={text} />
+            ))}
+            <AppText tone="secondaryText">{summary.description}</AppText>
+            {summary.remarks.map(({ kind, text }) => (
+              <IconLine key={kind} icon={NOTICE_ICONS[kind]} tone="secondaryText" text={text} />
             ))}
             <RefreshStatus state={refreshState} />
           </View>
@@ -146,7 +140,7 @@ const styles = StyleSheet.create((theme) => ({
     // Opaque, so that it covers the Delete panel behind it.
     backgroundColor: theme.colors.card,
   }),
-  text: { flexShrink: 1, alignSelf: "stretch", gap: theme.spacing.sm },
+  text: { flexShrink: 1, alignSelf: "stretch", gap: theme.spacing.xs },
   fill: { flex: 1 },
   chevron: { paddingTop: theme.spacing.md, marginHorizontal: -theme.spacing.xs },
   buttons: { padding: theme.spacing.md, paddingTop: theme.spacing.xs },

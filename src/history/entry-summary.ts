@@ -7,11 +7,12 @@ import { getPackDateNotices } from "./pack-date-notices";
 import { createNotice, getNoteNotices, type ProductNotice } from "./product-notice";
 import { getSavedProduct, type ScanRecord } from "./scan-record";
 
-/** What a History row says below the product's name. */
+/** What a History row says below the product's name, in order. */
 export interface EntrySummary {
+  warnings: ProductNotice[];
   /** Category and relative date of the last scan. */
   description: string;
-  notices: ProductNotice[];
+  remarks: ProductNotice[];
 }
 
 interface SummaryContext {
@@ -20,7 +21,7 @@ interface SummaryContext {
   allergenAlerts: readonly AllergenKey[];
 }
 
-function getAllergenWarnings(record: ScanRecord, { allergenAlerts, i18n }: SummaryContext) {
+function getRowAllergenNotices(record: ScanRecord, { allergenAlerts, i18n }: SummaryContext) {
   // Without alerts, a row does not need its content parsed.
   if (allergenAlerts.length === 0) return [];
   const product = getSavedProduct(record);
@@ -32,17 +33,24 @@ function getAllergenWarnings(record: ScanRecord, { allergenAlerts, i18n }: Summa
   return notices.filter(({ severity }) => severity !== "info");
 }
 
+/** Many products cannot be checked, and as warnings they would hide the matches in the list. */
+function isWarning({ kind, severity }: ProductNotice): boolean {
+  return severity !== "info" && kind !== "allergen_unchecked";
+}
+
 export function createEntrySummary(record: ScanRecord, context: SummaryContext): EntrySummary {
   const { i18n, now } = context;
   const category = i18n.t(`common.categories.${record.category}`);
   const relativeDate = formatRelativeDate(new Date(record.lastScannedAt), now, i18n.language);
+  const notices = [
+    ...getRowAllergenNotices(record, context),
+    ...getPackDateNotices(record.packDates, { i18n, now, origin: "history" }),
+    ...getChangeNotices(record.unseenChanges, i18n),
+    ...getNoteNotices(record.note, i18n),
+  ];
   return {
+    warnings: notices.filter(isWarning),
     description: `${category}, ${relativeDate}`,
-    notices: [
-      ...getAllergenWarnings(record, context),
-      ...getPackDateNotices(record.packDates, { i18n, now, origin: "history" }),
-      ...getChangeNotices(record.unseenChanges, i18n),
-      ...getNoteNotices(record.note, i18n),
-    ],
+    remarks: notices.filter((notice) => !isWarning(notice)),
   };
 }

@@ -54,7 +54,7 @@ describe("the list", () => {
     });
     expect(getReadingOrder()).toContain(
       "button: Rolled oats. Contains gluten. Last scanned pack: use-by date passed on 1 March 2027. " +
-        "Your note: For porridge. Food, today",
+        "Food, today. Your note: For porridge",
     );
   });
 
