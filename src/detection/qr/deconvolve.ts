@@ -4,7 +4,7 @@ import { DARK, LIGHT, type ModuleLayout } from "./module-layout";
 
 /** One sweep for each. A gain above 1 pushes undecided modules towards ink or paper. */
 const SWEEP_GAINS = [0.8, 1, 1.1, 1.2, 1.3, 1.4];
-const WORK_PER_MODULE = 45;
+const WORK_PER_MODULE = 55;
 
 /**
  * Removes blur from normalized samples; the result runs from `DARK` to `LIGHT`. In each

@@ -42,6 +42,7 @@ const WORK_PER_EXTREMUM = 7;
 const WORK_PER_EDGE_MEASUREMENT = 70;
 const WORK_PER_LINE = 20;
 
+/** A row of a 2160p frame has fewer, even in pure noise. Further extrema are ignored. */
 const MAX_EXTREMUM_COUNT = 4096;
 const extremumIndices = new Int32Array(MAX_EXTREMUM_COUNT);
 const lineBuffer = new Uint8Array(1024);

@@ -22,7 +22,7 @@ export interface FinderTriple {
 /** Distance from a finder pattern's centre to the symbol's edge, in modules. */
 export const FINDER_INSET = 3.5;
 export const MIN_MODULE_COUNT = 21;
-export const MAX_MODULE_COUNT = 177;
+const MAX_MODULE_COUNT = 177;
 const MODULES_PER_VERSION = 4;
 /** Relative error of the module size that a finder pattern gives. */
 const MODULE_SIZE_TOLERANCE = 0.13;
@@ -32,9 +32,12 @@ const MIN_TIMING_CORRELATION = 0.35;
 const CONFIRMED_TIMING_CORRELATION = 0.7;
 /** The finders' distance decides between module counts whose correlations are this close. */
 const DISTANCE_ERROR_WEIGHT = 0.25;
+/** Modules over which a timing pattern is taken as straight. */
 const TIMING_SEGMENT_LENGTH = 5;
 /** At this distance between opposite finders, measured perspective equals its own noise. */
 const PERSPECTIVE_DIAGONAL_PX = 100;
+/** Keeps the fourth corner in front of the camera, however wrong the finders' heights are. */
+const MIN_RELATIVE_DEPTH = 0.7;
 
 /** The point at `t` of the cubic from `start` to `end` whose tangents are their u axes. */
 function interpolateCurve(start: ModuleBasis, end: ModuleBasis, length: number, t: number): Point {
@@ -149,7 +152,7 @@ function getRelativeDepth(topLeft: ModuleBasis, finder: ModuleBasis): number {
   function getHeight(basis: ModuleBasis): number {
     return getModuleArea(basis) / Math.hypot(basis.ux, basis.uy);
   }
-  return getHeight(topLeft) / getHeight(finder);
+  return Math.max(MIN_RELATIVE_DEPTH, getHeight(topLeft) / getHeight(finder));
 }
 
 /** The three finder centres, and the centre that a fourth finder would have, clockwise. */

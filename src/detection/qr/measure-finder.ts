@@ -18,6 +18,7 @@ const DIRECTIONS = [2, 6, 0, 4, 1, 5, 3, 7].map((index) => ({
 }));
 /** A scratch or a highlight may spoil this many chords. */
 const MAX_MISSING_CHORD_COUNT = 2;
+/** Enough to place an edge, and still above 1 where the pattern is foreshortened by half. */
 export const SAMPLES_PER_MODULE = 2.5;
 /** Ten modules each way cover the diagonal of a pattern that is foreshortened by 65°. */
 const CHORD_STEPS = [-25, 25] as const;

@@ -21,7 +21,7 @@ export interface ModuleGrid {
 
 /** With this many tiles on a side, a can bends each by less than 0.05 modules. */
 const TILES_PER_SIDE = 5;
-/** Keeps a tile of the largest versions within one call of `sampleLattice`. */
+/** Larger symbols get more tiles, each within one call of `sampleLattice`. */
 const MAX_TILE_SIZE = 32;
 const WORK_PER_TILE = 120;
 const WORK_PER_MODULE = 3;

@@ -10,7 +10,7 @@ export interface PlainQrSearch {
 }
 
 /**
- * One cycle of the search, from large symbols to small. A pass finds modules of 1.25 × `stride`
+ * One cycle of the search, from large symbols to small. A pass finds modules of 1.2 × `stride`
  * pixels or more. The last has a low threshold, for the smallest symbols and for dim ones.
  */
 const PASSES = [
@@ -19,7 +19,7 @@ const PASSES = [
   { stride: 1, rowSpacing: 64, minSwing: 16 },
 ];
 /** Halves the work on a shelf. One evenly lit finder of the three leads to the other two. */
-const MAX_ASYMMETRY = 0.3;
+const MAX_ASYMMETRY = 0.25;
 /** Multiples of the golden ratio put each cycle's rows between those of the earlier cycles. */
 const ROW_OFFSET_STEP = 0.618;
 /** A small frame is covered completely by this many cycles, so more would repeat rows. */

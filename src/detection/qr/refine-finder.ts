@@ -22,6 +22,7 @@ export const RING_RADIUS = 3;
 export const SLIPPED_CONTRAST_RATIO = 0.8;
 /** Each side is probed at its middle and this many modules to either side. */
 const PROBE_SPACING = 1.6;
+/** The phase is linear in the offset, so a true finder converges in two or three. */
 const MAX_ITERATION_COUNT = 4;
 /** An iteration that moves no side by more than this many modules is the last. */
 const CONVERGED_OFFSET = 0.08;

@@ -42,7 +42,7 @@ interface SearchRow {
 /** The column that checks a candidate extends this many modules each way. */
 const COLUMN_REACH = 9;
 /** Samples for each module below which a profile is indistinguishable from noise. */
-const MIN_MODULE_SAMPLE_COUNT = 1.2;
+const MIN_MODULE_SAMPLE_COUNT = 1.05;
 const WORK_PER_CANDIDATE = 60;
 
 export function createSearchState(excluded: readonly BoundingBox[]): SearchState {
