@@ -103,8 +103,9 @@ export const scanStates: AppState[] = [
     },
   },
   {
-    name: "scan-no-other-code",
+    ...createGuidanceState("no-other-code", { horizontalOffset: 0 }),
     async runSteps(app) {
+      await waitForGuidance(app);
       await app.press(app.t("scan.nextCode"));
       await app.waitForSpeech(app.t("scan.noOtherCode"));
     },

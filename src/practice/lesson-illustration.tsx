@@ -1,4 +1,4 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import Package from "lucide-react-native/icons/package";
 import QrCode from "lucide-react-native/icons/qr-code";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Vibrate from "lucide-react-native/icons/vibrate";
@@ -12,7 +12,7 @@ import { useSystemState } from "@/services/services-context";
 import type { LessonPlayer } from "./lesson-player";
 import { LESSONS } from "./lessons";
 
-const HEIGHT = 180;
+const HEIGHT = 168;
 const CODE_BOX_SIZE = 104;
 const ICON_SIZE = 64;
 
@@ -35,7 +35,7 @@ export function LessonIllustration({ player }: { player: LessonPlayer }) {
     return (
       <Decoration style={styles.surface(isWarning)}>
         <Icon icon={Vibrate} tone={tone} size={ICON_SIZE} />
-        <Icon icon={isWarning ? TriangleAlert : CircleCheck} tone={tone} size={ICON_SIZE} />
+        <Icon icon={isWarning ? TriangleAlert : Package} tone={tone} size={ICON_SIZE} />
       </Decoration>
     );
   }

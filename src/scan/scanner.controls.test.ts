@@ -65,6 +65,21 @@ describe("Repeat", () => {
   });
 });
 
+describe.each(["describeView", "selectNextCode"])("%s", (actionName) => {
+  it("says that no code is in view", () => {
+    const scan = createScannerHarness();
+    scan.scanner[actionName]();
+    expect(scan.getSpokenTexts()).toEqual(["No codes in view"]);
+  });
+
+  it("says that the camera is off while paused", () => {
+    const scan = createScannerHarness();
+    scan.scanner.togglePause();
+    scan.scanner[actionName]();
+    expect(scan.getSpokenTexts().at(-1)).toBe("The camera is off");
+  });
+});
+
 describe("with a screen reader", () => {
   it("asks for focus on Open before it says Double tap", async () => {
     const scan = createScannerHarness(WITH_SCREEN_READER);

@@ -164,7 +164,20 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     reply([...presenter.takeUtterances(), ...createUtterances(sentences)]);
   }
 
+  function describeView(): void {
+    beginControlUse();
+    const context = { acquisitions, units: settings.getState().units, i18n };
+    const lines = cameraSession.store.getState().isPaused
+      ? [createUtterances([i18n.t("scan.cameraOff")])]
+      : describeCodesInView(targetSelector.getScene(), context);
+    replyWithMessage(lines);
+  }
+
   function selectNextCode(): void {
+    if (!targetSelector.getScene().target) {
+      describeView();
+      return;
+    }
     beginControlUse();
     if (!loop.selectNextProduct())
       replyWithMessage([createUtterances([i18n.t("scan.noOtherCode")])]);
@@ -201,13 +214,7 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     retry: () => acquisitions.getLatest()?.retry(),
     selectNextCode,
     repeat,
-    describeView() {
-      beginControlUse();
-      const { units } = settings.getState();
-      replyWithMessage(
-        describeCodesInView(targetSelector.getScene(), { acquisitions, units, i18n }),
-      );
-    },
+    describeView,
     togglePause() {
       beginControlUse();
       const isPaused = !cameraSession.store.getState().isPaused;

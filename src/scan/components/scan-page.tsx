@@ -1,21 +1,17 @@
 import { useEffect, useMemo, useRef } from "react";
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
+import { StyleSheet, View, type ScrollView } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { FocusScope } from "@/components/ui/focus-scope";
 import { useMoveFocus } from "@/components/ui/use-move-focus";
-import { useIsLargeText } from "@/styles/use-large-text";
 import type { Scanner } from "../scanner";
 import { CameraPicture } from "./camera-picture";
 import { DirectionArrow } from "./direction-arrow";
 import { MainAction } from "./main-action";
 import { NavigationButtons } from "./navigation-buttons";
 import { ScanControls, TorchSwitch } from "./scan-controls";
-import { OverlayLayout, ScrollingLayout } from "./scan-layouts";
+import { ScanLayout } from "./scan-layout";
 import { ScanResults } from "./scan-results";
 import { StatusLine } from "./status-line";
-
-/** On a shorter screen, the two panels would leave no room for a product's warnings. */
-const MIN_OVERLAY_HEIGHT = 640;
 
 function createDoubleTapGesture(onDoubleTap: () => void) {
   return Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(onDoubleTap).withTestId("double-tap");
@@ -33,13 +29,10 @@ function DoubleTapArea({ onDoubleTap }: { onDoubleTap(): void }) {
 
 /** Scan with a usable camera. Each part subscribes to the state that it shows. */
 export function ScanPage({ scanner }: { scanner: Scanner }) {
-  const isLargeText = useIsLargeText();
-  const { height } = useWindowDimensions();
   const moveFocus = useMoveFocus();
   const statusRef = useRef<View>(null);
   const openRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const Layout = isLargeText || height < MIN_OVERLAY_HEIGHT ? ScrollingLayout : OverlayLayout;
 
   useEffect(
     () =>
@@ -55,7 +48,7 @@ export function ScanPage({ scanner }: { scanner: Scanner }) {
   return (
     <FocusScope initialFocusRef={statusRef}>
       <View style={styles.fill} onMagicTap={scanner.openDetails}>
-        <Layout
+        <ScanLayout
           picture={<CameraPicture scanner={scanner} />}
           tapArea={<DoubleTapArea onDoubleTap={scanner.openDetails} />}
           arrow={<DirectionArrow scanner={scanner} />}

@@ -1,8 +1,16 @@
 import type { ReactNode, Ref } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useSystemState } from "@/services/services-context";
 import { SPACING } from "@/styles/themes";
+import { useIsLargeText } from "@/styles/use-large-text";
+
+/** The safe area, divided by the font scale, in which both panels fit with a product and a warning. */
+const MIN_OVERLAY_SIZE = { width: 345, height: 640 } as const;
+
+/** The picture's share of the screen in the scrolling layout, at font scale 1. */
+const PICTURE_STRIP_SHARE = 0.3;
 
 /** Room for the direction arrow and its margins. */
 const MIN_PICTURE_HEIGHT = 108;
@@ -10,7 +18,7 @@ const MIN_PICTURE_HEIGHT = 108;
 /** Keeps a control under the thumb when text above it changes, except at the very top. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: SPACING.lg };
 
-export interface ScanLayoutProps {
+interface ScanLayoutProps {
   picture: ReactNode;
   /** Fills the visible part of the picture, to receive taps. */
   tapArea: ReactNode;
@@ -25,7 +33,7 @@ export interface ScanLayoutProps {
 }
 
 /** The picture fills the screen, between two opaque panels. The lower one grows upwards. */
-export function OverlayLayout(props: ScanLayoutProps) {
+function OverlayLayout(props: ScanLayoutProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.page}>
@@ -50,12 +58,12 @@ export function OverlayLayout(props: ScanLayoutProps) {
   );
 }
 
-/** For large text and short screens: a strip of picture, above everything else in one list. */
-export function ScrollingLayout(props: ScanLayoutProps) {
+/** For large text and small screens: a strip of picture, above everything else in one list. */
+function ScrollingLayout({ pictureHeight, ...props }: ScanLayoutProps & { pictureHeight: number }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.page, styles.insetPage(insets.top)]}>
-      <View style={styles.pictureStrip}>
+      <View style={styles.pictureStrip(pictureHeight)}>
         {props.picture}
         {props.tapArea}
         {props.arrow}
@@ -76,6 +84,20 @@ export function ScrollingLayout(props: ScanLayoutProps) {
       </ScrollView>
     </View>
   );
+}
+
+export function ScanLayout(props: ScanLayoutProps) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const fontScale = useSystemState((system) => system.fontScale);
+  const scaledHeight = (height - insets.top - insets.bottom) / fontScale;
+  const doPanelsFit =
+    width / fontScale >= MIN_OVERLAY_SIZE.width && scaledHeight >= MIN_OVERLAY_SIZE.height;
+  if (doPanelsFit && !isLargeText) return <OverlayLayout {...props} />;
+
+  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, scaledHeight * PICTURE_STRIP_SHARE);
+  return <ScrollingLayout {...props} pictureHeight={pictureHeight} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -106,10 +128,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.page,
   }),
   results: { flexGrow: 0 },
-  pictureStrip: {
-    height: MIN_PICTURE_HEIGHT,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  pictureStrip: (height: number) => ({ height, alignItems: "center", justifyContent: "center" }),
   controlList: { gap: theme.spacing.md, paddingTop: theme.spacing.xl },
 }));
