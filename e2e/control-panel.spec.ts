@@ -80,6 +80,11 @@ test("a dialog stays inside the phone", async ({ preview }) => {
     .toEqual(await app.page.locator(".phone").boundingBox());
 });
 
+test("the status bar follows the app's theme", async ({ preview }) => {
+  const { page } = await preview.launchApp({ settings: { theme: "yellowOnBlack" } }, DESKTOP);
+  await expect(page.getByText("9:41")).toHaveCSS("color", "rgb(255, 230, 0)");
+});
+
 test("the font scale slider enlarges the app's text", async ({ preview }) => {
   const app = await preview.launchApp({ path: "/history" }, DESKTOP);
   await app.page.getByLabel("Font scale").fill("2");

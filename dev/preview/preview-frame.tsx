@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useUnistyles } from "react-native-unistyles";
 import { ControlPanel } from "./panel/control-panel";
 import { OutputPanel } from "./panel/output-panel";
 import "./panel/panel.css";
@@ -19,10 +18,9 @@ function StatusBar() {
 
 /** The phone around the app, between the two panels. A narrow window shows only the phone. */
 export function PreviewFrame({ children }: { children: ReactNode }) {
-  const { colors } = useUnistyles().theme;
   return (
     <>
-      <div className="phone" style={{ backgroundColor: colors.page, color: colors.text }}>
+      <div className="phone">
         <main className="phone-app">{children}</main>
         <StatusBar />
         <div className="home-indicator" />

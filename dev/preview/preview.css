@@ -64,6 +64,12 @@ body > div:not(#root):has([aria-modal]) {
   contain: paint;
 }
 
+/* Unistyles publishes the current theme as these variables. */
+.phone {
+  background: var(--colors-page);
+  color: var(--colors-text);
+}
+
 .phone-app {
   display: flex;
   flex-direction: column;

@@ -19,15 +19,20 @@ export function findLayoutFaults(minTargetPx: number): string[] {
     return range;
   }
 
-  /** The text's bounds, without the part of its first and last glyph boxes that holds no ink. */
-  function getInkBounds(node: Text, parent: Element): DOMRect {
-    const { x, y, width, height } = getRange(node, 0, node.length).getBoundingClientRect();
+  /** One box a word, since a space may hang past the end of a line. Glyphs do not fill their height. */
+  function getInkBoxes(node: Text, parent: Element): DOMRect[] {
     const margin = Number.parseFloat(getComputedStyle(parent).fontSize) * 0.15;
-    return new DOMRect(x, y + margin, width, height - 2 * margin);
+    return [...node.data.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+      const { x, y, width, height } = getRange(
+        node,
+        index,
+        index + word.length,
+      ).getBoundingClientRect();
+      return new DOMRect(x, y + margin, width, height - 2 * margin);
+    });
   }
 
-  function findOverflow(node: Text, parent: Element): string | null {
-    const ink = getInkBounds(node, parent);
+  function findOverflow(ink: DOMRect, parent: Element): string | null {
     let canScrollIntoView = false;
     for (let box: Element | null = parent; box; box = box.parentElement) {
       const { display, overflowY } = getComputedStyle(box);
@@ -55,9 +60,13 @@ export function findLayoutFaults(minTargetPx: number): string[] {
   }
 
   function findTextFaults(parent: Element): string[] {
+    // The text node of a textarea is its default value, which has no layout.
+    if (parent instanceof HTMLTextAreaElement) return [];
     return [...parent.childNodes].flatMap((node) => {
       if (!(node instanceof Text) || node.data.trim() === "") return [];
-      const overflow = findOverflow(node, parent);
+      const overflow = getInkBoxes(node, parent)
+        .map((ink) => findOverflow(ink, parent))
+        .find(Boolean);
       return findBrokenWords(node).concat(overflow ? `"${node.data}" ${overflow}` : []);
     });
   }

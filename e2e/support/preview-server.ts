@@ -20,7 +20,7 @@ export interface PreviewServer {
 async function exportPreview(outputDirectory: string): Promise<void> {
   await promisify(execFile)(
     "npx",
-    ["expo", "export", "--platform", "web", "--output-dir", outputDirectory],
+    ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", outputDirectory],
     { cwd: DEV_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
   );
 }
@@ -28,11 +28,10 @@ async function exportPreview(outputDirectory: string): Promise<void> {
 /** Uses the preview at `runningUrl` if given. Otherwise exports it and serves it on loopback. */
 export async function startPreviewServer(runningUrl: string | undefined): Promise<PreviewServer> {
   if (runningUrl) {
-    await fetch(runningUrl).catch((cause: unknown) => {
-      throw new Error(`No preview answers at "${runningUrl}". Start one with npm run dev.`, {
-        cause,
-      });
-    });
+    const response = await fetch(runningUrl).catch(() => null);
+    if (!response?.ok) {
+      throw new Error(`No preview answers at "${runningUrl}". Start one with npm run dev.`);
+    }
     return { url: runningUrl, close: async () => {} };
   }
 
