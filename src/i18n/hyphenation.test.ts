@@ -1,11 +1,16 @@
 import { expect, test } from "vitest";
-import { hyphenateLongWords } from "./hyphenation";
+import { insertBreakHints } from "./hyphenation";
 
 test("only words longer than the line get soft hyphens", () => {
-  const text = hyphenateLongWords("Einstellungen öffnen", "de", 8);
+  const text = insertBreakHints("Einstellungen öffnen", "de", 8);
   expect(text.replaceAll("\u00ad", "-")).toBe("Ein-stel-lun-gen öffnen");
 });
 
 test("text in a language without patterns is unchanged", () => {
-  expect(hyphenateLongWords("Fullkornsrågmjöl", "sv", 8)).toBe("Fullkornsrågmjöl");
+  expect(insertBreakHints("Fullkornsrågmjöl", "sv", 8)).toBe("Fullkornsrågmjöl");
+});
+
+test("a host name wraps after its dots, without hyphens", () => {
+  const text = insertBreakHints("packs.manufacturer.example", "en", 8);
+  expect(text.replaceAll("\u200b", "|")).toBe("packs.|manufacturer.|example");
 });

@@ -23,12 +23,25 @@ const WORD_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿŒœ]+/g;
 /** Longer letter sequences are not words, and would make hyphenation slow. */
 const MAX_WORD_LENGTH = 64;
 
-/** Inserts soft hyphens into the words of `text` that have more than `lineLength` letters. */
-export function hyphenateLongWords(text: string, languageTag: string, lineLength: number): string {
+/** A host name or an email address, in which a hyphen would read as part of the address. */
+const ADDRESS_PATTERN = /[a-z0-9][.@][a-z]{2}/;
+const ZERO_WIDTH_SPACE = "\u200b";
+
+/**
+ * Lets each word of `text` with more than `lineLength` letters wrap: at soft hyphens, or in an
+ * address, after its punctuation.
+ */
+export function insertBreakHints(text: string, languageTag: string, lineLength: number): string {
   const language = findLanguage(languageTag);
-  if (language === null) return text;
-  return text.replace(WORD_PATTERN, (word) => {
+
+  function hyphenateWord(word: string): string {
     const needsHyphens = word.length > lineLength && word.length <= MAX_WORD_LENGTH;
-    return needsHyphens ? HYPHENATORS[language](word) : word;
+    return needsHyphens && language !== null ? HYPHENATORS[language](word) : word;
+  }
+
+  return text.replace(/\S+/g, (token) => {
+    if (token.length <= lineLength) return token;
+    if (ADDRESS_PATTERN.test(token)) return token.replace(/[.@/](?=\w)/g, `$&${ZERO_WIDTH_SPACE}`);
+    return token.replace(WORD_PATTERN, hyphenateWord);
   });
 }

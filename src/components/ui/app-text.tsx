@@ -2,7 +2,7 @@ import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, type TextProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { hyphenateLongWords } from "@/i18n/hyphenation";
+import { insertBreakHints } from "@/i18n/hyphenation";
 import { useSystemState } from "@/services/services-context";
 import type { Tone } from "@/styles/themes";
 import { getFontWeight, getTextScale, TYPOGRAPHY, type TextVariant } from "@/styles/typography";
@@ -43,15 +43,15 @@ export function AppText({
   const textLanguage = language ?? i18n.language;
   const textScale = getTextScale(variant, fontScale);
   const letterWidth = TYPOGRAPHY[variant].fontSize * textScale * LETTER_WIDTH_EM;
-  const displayedText = hyphenateLongWords(children, textLanguage, NARROWEST_LINE_PT / letterWidth);
-  const hasSoftHyphens = displayedText !== children;
+  const displayedText = insertBreakHints(children, textLanguage, NARROWEST_LINE_PT / letterWidth);
+  const hasBreakHints = displayedText !== children;
 
   return (
     <Text
       accessibilityLanguage={textLanguage}
-      accessibilityLabel={hasSoftHyphens ? children : undefined}
+      accessibilityLabel={hasBreakHints ? children : undefined}
       // Android ignores soft hyphens while its hyphenation is off.
-      android_hyphenationFrequency={hasSoftHyphens ? "normal" : "none"}
+      android_hyphenationFrequency={hasBreakHints ? "normal" : "none"}
       maxFontSizeMultiplier={textScale < fontScale ? textScale : undefined}
       style={[styles.text(variant, tone, isBoldTextEnabled), isCentered && styles.centered, style]}
       {...textProps}
