@@ -1,8 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsLargeText } from "@/styles/use-large-text";
 import { AppText } from "./app-text";
-import { Button } from "./button";
 import { Control, type ControlProps } from "./control";
 import { Icon } from "./icon";
 
@@ -14,13 +12,11 @@ interface ToolbarButtonProps extends Omit<ControlProps, "accessibilityLabel" | "
   isOn?: boolean;
 }
 
-/** An icon above its label, sharing a row equally. In the large-text layout it is a pill button. */
+/** An icon above its label, sharing a row equally. */
 export function ToolbarButton({ label, icon, isOn, ...otherProps }: ToolbarButtonProps) {
-  const isLargeText = useIsLargeText();
   const switchProps = isOn === undefined ? {} : ({ role: "switch", "aria-checked": isOn } as const);
   const controlProps = { accessibilityLabel: label, ...switchProps, ...otherProps };
 
-  if (isLargeText) return <Button label={label} {...controlProps} />;
   return (
     <Control style={[styles.button, isOn && styles.on]} {...controlProps}>
       <Icon icon={icon} />

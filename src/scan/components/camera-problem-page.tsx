@@ -24,7 +24,7 @@ export function CameraProblemPage({ scanner, problem }: CameraProblemPageProps) 
   const { camera } = useServices();
   const isLargeText = useIsLargeText();
   const titleRef = useRef<Text>(null);
-  const navigation = <NavigationButtons scanner={scanner} />;
+  const navigation = <NavigationButtons scanner={scanner} isTopBar={!isLargeText} />;
   const recoveryActions: Record<CameraProblem, () => void> = {
     undetermined: () => void scanner.cameraSession.requestPermission(),
     denied: () => void camera.openSystemSettings(),

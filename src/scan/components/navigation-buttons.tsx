@@ -1,18 +1,28 @@
 import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import Settings from "lucide-react-native/icons/settings";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
-import { useIsLargeText } from "@/styles/use-large-text";
+import { ButtonGroup } from "@/components/ui/button-group";
 import type { Scanner } from "../scanner";
 
-/** History and Settings: a top bar, or two more pills in the large-text layout. */
-export function NavigationButtons({ scanner }: { scanner: Scanner }) {
+function Bar({ children }: { children: ReactNode }) {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+interface NavigationButtonsProps {
+  scanner: Scanner;
+  /** False makes them two more pills among the scrolling controls. */
+  isTopBar: boolean;
+}
+
+export function NavigationButtons({ scanner, isTopBar }: NavigationButtonsProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const variant = isLargeText ? "outline" : "plain";
+  const variant = isTopBar ? "plain" : "outline";
+  const Group = isTopBar ? Bar : ButtonGroup;
 
   function openHistory() {
     scanner.leaveForHistory();
@@ -20,7 +30,7 @@ export function NavigationButtons({ scanner }: { scanner: Scanner }) {
   }
 
   return (
-    <View style={isLargeText ? styles.column : styles.bar}>
+    <Group>
       <Button variant={variant} icon={History} label={t("scan.history")} onPress={openHistory} />
       <Button
         variant={variant}
@@ -28,7 +38,7 @@ export function NavigationButtons({ scanner }: { scanner: Scanner }) {
         label={t("scan.settings")}
         onPress={() => router.navigate("/settings")}
       />
-    </View>
+    </Group>
   );
 }
 
@@ -40,5 +50,4 @@ const styles = StyleSheet.create((theme) => ({
     marginHorizontal: -theme.spacing.md,
     paddingVertical: theme.spacing.xs,
   },
-  column: { gap: theme.spacing.md },
 }));

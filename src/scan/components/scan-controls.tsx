@@ -10,13 +10,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
+import { Button } from "@/components/ui/button";
 import { ButtonGroup } from "@/components/ui/button-group";
 import { ToolbarButton } from "@/components/ui/toolbar-button";
-import { useIsLargeText } from "@/styles/use-large-text";
 import type { Scanner } from "../scanner";
 
+interface ControlsProps {
+  scanner: Scanner;
+  /** False in the scrolling layout, where the controls are pills. */
+  isOverlay: boolean;
+}
+
 function Toolbar({ children }: { children: ReactNode }) {
-  if (useIsLargeText()) return <ButtonGroup>{children}</ButtonGroup>;
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => (
@@ -27,47 +32,45 @@ function Toolbar({ children }: { children: ReactNode }) {
 }
 
 /** All four are always there and enabled, so that each stays where the thumb has learnt it. */
-export function ScanControls({ scanner }: { scanner: Scanner }) {
+export function ScanControls({ scanner, isOverlay }: ControlsProps) {
   const { t } = useTranslation();
   const isPaused = useStore(scanner.cameraSession.store, (session) => session.isPaused);
+  const Group = isOverlay ? Toolbar : ButtonGroup;
+  const Action = isOverlay ? ToolbarButton : Button;
   return (
-    <Toolbar>
-      <ToolbarButton icon={Volume2} label={t("scan.repeat")} onPress={scanner.repeat} />
-      <ToolbarButton
+    <Group>
+      <Action icon={Volume2} label={t("scan.repeat")} onPress={scanner.repeat} />
+      <Action
         icon={ScanEye}
         label={t("scan.inView")}
         accessibilityLabel={t("scan.whatIsInView")}
         onPress={scanner.describeView}
       />
-      <ToolbarButton
-        icon={ChevronsRight}
-        label={t("scan.nextCode")}
-        onPress={scanner.selectNextCode}
-      />
-      <ToolbarButton
+      <Action icon={ChevronsRight} label={t("scan.nextCode")} onPress={scanner.selectNextCode} />
+      <Action
         icon={isPaused ? Play : Pause}
         label={t(isPaused ? "scan.resume" : "scan.pause")}
         onPress={scanner.togglePause}
       />
-    </Toolbar>
+    </Group>
   );
 }
 
 /** Absent while there is no torch to switch. */
-export function TorchSwitch({ scanner }: { scanner: Scanner }) {
+export function TorchSwitch({ scanner, isOverlay }: ControlsProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { hasTorch, isTorchOn, isPaused } = useStore(scanner.cameraSession.store);
   if (!hasTorch || isPaused) return null;
+  const buttonProps = {
+    icon: isTorchOn ? Flashlight : FlashlightOff,
+    label: t(isTorchOn ? "scan.torchOn" : "scan.torch"),
+    accessibilityLabel: t("scan.torch"),
+    onPress: scanner.toggleTorch,
+  };
+  if (!isOverlay) return <Button {...buttonProps} role="switch" aria-checked={isTorchOn} />;
   return (
-    <View style={!isLargeText && styles.tile}>
-      <ToolbarButton
-        icon={isTorchOn ? Flashlight : FlashlightOff}
-        label={t(isTorchOn ? "scan.torchOn" : "scan.torch")}
-        accessibilityLabel={t("scan.torch")}
-        isOn={isTorchOn}
-        onPress={scanner.toggleTorch}
-      />
+    <View style={styles.tile}>
+      <ToolbarButton {...buttonProps} isOn={isTorchOn} />
     </View>
   );
 }
@@ -76,8 +79,8 @@ export function TorchSwitch({ scanner }: { scanner: Scanner }) {
 const TILE_WIDTH = 88;
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -theme.spacing.sm },
-  cell: { flexGrow: 1, minWidth: "22%" },
+  row: { flexDirection: "row", marginHorizontal: -theme.spacing.md },
+  cell: { flex: 1 },
   tile: {
     minWidth: TILE_WIDTH,
     borderRadius: theme.radius.lg,

@@ -1,16 +1,9 @@
 import type { ReactNode, Ref } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { useSystemState } from "@/services/services-context";
 import { SPACING } from "@/styles/themes";
-import { useIsLargeText } from "@/styles/use-large-text";
-
-/** The safe area, divided by the font scale, in which both panels fit with a product and a warning. */
-const MIN_OVERLAY_SIZE = { width: 345, height: 640 } as const;
-
-/** The picture's share of the screen in the scrolling layout, at font scale 1. */
-const PICTURE_STRIP_SHARE = 0.3;
+import { useLayoutMode } from "./use-layout-mode";
 
 /** Room for the direction arrow and its margins. */
 const MIN_PICTURE_HEIGHT = 108;
@@ -87,16 +80,9 @@ function ScrollingLayout({ pictureHeight, ...props }: ScanLayoutProps & { pictur
 }
 
 export function ScanLayout(props: ScanLayoutProps) {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
-  const fontScale = useSystemState((system) => system.fontScale);
-  const scaledHeight = (height - insets.top - insets.bottom) / fontScale;
-  const doPanelsFit =
-    width / fontScale >= MIN_OVERLAY_SIZE.width && scaledHeight >= MIN_OVERLAY_SIZE.height;
-  if (doPanelsFit && !isLargeText) return <OverlayLayout {...props} />;
-
-  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, scaledHeight * PICTURE_STRIP_SHARE);
+  const mode = useLayoutMode();
+  if (mode.kind === "overlay") return <OverlayLayout {...props} />;
+  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, mode.pictureHeight);
   return <ScrollingLayout {...props} pictureHeight={pictureHeight} />;
 }
 

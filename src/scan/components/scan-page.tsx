@@ -12,6 +12,7 @@ import { ScanControls, TorchSwitch } from "./scan-controls";
 import { ScanLayout } from "./scan-layout";
 import { ScanResults } from "./scan-results";
 import { StatusLine } from "./status-line";
+import { useLayoutMode } from "./use-layout-mode";
 
 function createDoubleTapGesture(onDoubleTap: () => void) {
   return Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(onDoubleTap).withTestId("double-tap");
@@ -29,6 +30,7 @@ function DoubleTapArea({ onDoubleTap }: { onDoubleTap(): void }) {
 
 /** Scan with a usable camera. Each part subscribes to the state that it shows. */
 export function ScanPage({ scanner }: { scanner: Scanner }) {
+  const isOverlay = useLayoutMode().kind === "overlay";
   const moveFocus = useMoveFocus();
   const statusRef = useRef<View>(null);
   const openRef = useRef<View>(null);
@@ -52,12 +54,12 @@ export function ScanPage({ scanner }: { scanner: Scanner }) {
           picture={<CameraPicture scanner={scanner} />}
           tapArea={<DoubleTapArea onDoubleTap={scanner.openDetails} />}
           arrow={<DirectionArrow scanner={scanner} />}
-          navigation={<NavigationButtons scanner={scanner} />}
+          navigation={<NavigationButtons scanner={scanner} isTopBar={isOverlay} />}
           status={<StatusLine ref={statusRef} scanner={scanner} />}
           results={<ScanResults scanner={scanner} />}
           mainAction={<MainAction scanner={scanner} openRef={openRef} />}
-          controls={<ScanControls scanner={scanner} />}
-          torch={<TorchSwitch scanner={scanner} />}
+          controls={<ScanControls scanner={scanner} isOverlay={isOverlay} />}
+          torch={<TorchSwitch scanner={scanner} isOverlay={isOverlay} />}
           scrollRef={scrollRef}
         />
       </View>

@@ -47,7 +47,7 @@ export const scan: typeof english = {
   inView: "Visibles",
   whatIsInView: "Codes visibles",
   pause: "Pause",
-  resume: "Reprendre",
+  resume: "Relancer",
   torch: "Lampe",
   torchOn: "Lampe allumée",
   torchOff: "Lampe éteinte",
