@@ -22,15 +22,14 @@ export interface RowSpan {
 }
 
 /** The smallest luma step over two pixels that is an edge: above noise, and above shading. */
-const MIN_EDGE_STEP = 20;
+const MIN_EDGE_STEP = 21;
 const MIN_EDGE_RATIO = 1.22;
 /** A blurred ring at the limit of range still gets this dark, relative to the quiet zone. */
 const MAX_RING_LEVEL = 0.85;
 /** The quiet zone ends where luma falls below this share of its peak, less noise. */
 const QUIET_RUN_LEVEL = 0.95;
 /** Nothing on a label is brighter than its quiet zone, apart from noise and shading. */
-const MAX_RUN_LEVEL = 1.12;
-const MAX_INTERIOR_LEVEL = 1.02;
+const MAX_RUN_LEVEL = 1.1;
 /** Three times the sensor's noise, in luma levels. */
 const NOISE_ALLOWANCE = 9;
 /** Shorter chords belong to labels whose dots cannot be resolved. */
@@ -43,15 +42,15 @@ const MAX_WHITE_RATIO = 1.27;
 /** The middle of the quiet zone and of the ring, in chord lengths from the chord's end. */
 const BAND_CENTER_OFFSET = 0.055;
 const MIN_QUIET_LEVEL = 0.68;
-/** A QR is half ink, which blurs to 0.55 to 0.8 of the paper's luma, depending on the tone curve. */
-const MAX_MEAN_LEVEL = 0.9;
+/** A QR is half ink, which blurs to 0.55 to 0.9 of the paper's luma, by tone curve and exposure. */
+const MAX_MEAN_LEVEL = 0.93;
 const MIN_BLURRED_MEAN_LEVEL = 0.5;
-const MIN_RESOLVED_MEAN_LEVEL = 0.42;
+const MIN_RESOLVED_MEAN_LEVEL = 0.45;
 /** No single sample of a blurred QR is darker. */
 const MIN_BLURRED_LEVEL = 0.38;
 const INTERIOR_SAMPLE_COUNT = 8;
 /** The samples cover this share of the chord, which keeps them off the quiet zone. */
-const INTERIOR_SHARE = 0.66;
+const INTERIOR_SHARE = 0.64;
 
 const WORK = { perPixel: 0.6, edge: 20, pair: 2, profile: 25 };
 const MAX_EDGE_COUNT = 512;
@@ -108,7 +107,7 @@ function measureQrLevel(data: Uint8Array, first: number, last: number, white: nu
   if (data[first + offset] < quietLimit || data[last - offset] < quietLimit) return 0;
   const visibility = getModuleVisibility(length);
   const darkest = white * MIN_BLURRED_LEVEL * (1 - visibility) - NOISE_ALLOWANCE;
-  const brightest = white * MAX_INTERIOR_LEVEL + NOISE_ALLOWANCE;
+  const brightest = white + NOISE_ALLOWANCE;
   const step = (length * INTERIOR_SHARE) / (INTERIOR_SAMPLE_COUNT - 1);
   let position = first + (length * (1 - INTERIOR_SHARE)) / 2;
   let sum = 0;

@@ -60,7 +60,7 @@ const CONCLUSIVE_SCORE = 0.42;
 const MIN_RAY_SCORE = 0.07;
 const MIN_SCORE_PER_AXIS = 0.3;
 const MIN_TOTAL_SCORE = 1.4;
-const ASYMMETRY_WEIGHT = 0.5;
+const ASYMMETRY_WEIGHT = 0.6;
 
 const WORK = { ray: 20, sample: 6 };
 

@@ -1,5 +1,5 @@
-/** Up to this chord length a module is smaller than the lens's blur, and the QR is an even grey. */
-const BLURRED_CHORD_LENGTH = 24;
+/** Up to this chord length a module is smaller than a pixel, and the QR is nearly an even grey. */
+const BLURRED_CHORD_LENGTH = 34;
 /** From this chord length a module is three pixels wide, and reaches full contrast. */
 const RESOLVED_CHORD_LENGTH = 100;
 

@@ -25,7 +25,7 @@ interface SidePair {
 const DIRECTION_COUNT = 12;
 /** Foreshortening narrows the angle between adjacent sides, but not below 45°. */
 const MIN_DIRECTION_GAP = 3;
-const SKEW_WEIGHT = 0.05;
+const SKEW_WEIGHT = 0.035;
 
 // Lengths are in candidate radii. The range covers a label that is foreshortened by half.
 const PROFILE_START = 0.25;
@@ -36,12 +36,12 @@ const LANE_COUNT = 5;
 const LANE_SPACING = 0.2;
 
 // Levels are shares of the quiet zone's luma.
-const QUIET_ERROR_WEIGHT = 2;
+const QUIET_ERROR_WEIGHT = 2.6;
 /** The label's margin looks like a quiet zone, except that the ring inside it is darker than a QR. */
-const MAX_QR_DIP = 0.06;
+const MAX_QR_DIP = 0.1;
 const DARK_QR_WEIGHT = 1.5;
 /** The ring's inner edge lies this many steps beyond the quiet zone's outer sample. */
-const EDGE_OFFSET = 0.25;
+const EDGE_OFFSET = 0.3;
 /** Four sides of a label score about 0.3 each, and less when blurred. */
 const MIN_OUTLINE_SCORE = 0.2;
 
