@@ -115,6 +115,7 @@ describe("other sections", () => {
     ["warnings", "Contains soya oil.", "+soy"],
     ["warnings", "If swallowed, drink milk or water.", ""],
     ["summary", "A drink for people who avoid milk.", ""],
+    ["summary", "Nut free. May contain milk.", "?milk"],
     ["usage", "Can be made with milk.", ""],
     ["nutrition", "Lactose 0 g", ""],
   ])("reads only statements in %s: %j", (key, body, expected) => {

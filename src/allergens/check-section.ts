@@ -5,7 +5,7 @@ import { classifyMentions, type TextRole } from "./classify-mentions";
 import { detectLanguages } from "./detect-languages";
 import { matchPhrases, type Phrase } from "./match-phrases";
 import { hasKind } from "./sentence";
-import { findHeadingMarker, splitSentences } from "./split-sentences";
+import { findHeadingMarker, isUnspecificWarning, splitSentences } from "./split-sentences";
 import { getFallbackTermIndex, getTermIndex } from "./term-index";
 import { tokenize } from "./tokenize";
 
@@ -67,8 +67,16 @@ export function checkSection(section: Section, productLanguage: Language | null)
   const phrases = matchPhrases(tokens, indexes);
 
   const titleMarker = findHeadingMarker(parseTitle(section.title, productLanguage));
-  const findings = splitSentences(phrases, titleMarker)
-    .flatMap((sentence) => classifyMentions(sentence, textRole))
+  const sentences = splitSentences(phrases, titleMarker);
+  const findings = sentences
+    .flatMap((sentence, index) => {
+      // A summary is marketing text, and a shop writes one for a whole range of products.
+      const acceptsClaims =
+        section.key !== "summary" && !isUnspecificWarning(sentences[index + 1] ?? []);
+      return classifyMentions(sentence, textRole).filter(
+        ({ level }) => acceptsClaims || level !== "free_from",
+      );
+    })
     .map(({ allergen, level, start, end }) => {
       const words = text.slice(start, Math.min(end, start + MAX_TERM_LENGTH));
       return { allergen, level, term: words.replace(/[_*]/g, "").replace(/\s+/g, " ") };

@@ -44,14 +44,20 @@ const NEGATIVE_ANSWERS = new Set<PhraseKind>(["freePrefix", "freeList", "freeSuf
 
 /** Returns the reading of a clause such as "Milk: no" or "Nut free: no", or null for any other. */
 function readNegativeAnswer(sentence: Sentence, clause: PhraseRange): Reading | null {
-  const answerIndex = skipFillers(sentence, clause.end - 1, -1);
-  if (answerIndex <= clause.start || !NEGATIVE_ANSWERS.has(sentence[answerIndex].kind)) return null;
+  const isBracketed = sentence[clause.end - 1]?.kind === "close";
+  const answerIndex = skipFillers(sentence, clause.end - (isBracketed ? 2 : 1), -1);
+  const answerKind = sentence[answerIndex]?.kind;
+  if (answerIndex <= clause.start || !NEGATIVE_ANSWERS.has(answerKind)) return null;
+  const question = sentence.slice(clause.start, answerIndex);
+  const answersClaim = hasKind(question, "freeSuffix", "freePrefix", "freeList", "notAdded");
+  // "Nut free ✗" and "Nut free (no)" need no separator.
+  if (answersClaim && answerKind === "freePrefix") return "contains";
   const separatorIndex = skipFillers(sentence, answerIndex - 1, -1);
   const separatorKind = sentence[separatorIndex]?.kind;
-  if (separatorKind !== "colon" && separatorKind !== "dash") return null;
+  if (isBracketed || (separatorKind !== "colon" && separatorKind !== "dash")) return null;
+  if (answersClaim) return "contains";
+  if (answerKind === "negation") return null;
   const label = sentence.slice(clause.start, separatorIndex);
-  if (hasKind(label, "freeSuffix", "freePrefix", "freeList", "notAdded")) return "contains";
-  if (sentence[answerIndex].kind === "negation") return null;
   return isBareList(label[0]?.kind === "contains" ? label.slice(1) : label) ? "free_from" : null;
 }
 
@@ -68,8 +74,9 @@ function findReservations(sentence: Sentence): Reservations {
 
 function readClaim(claim: Claim, scope: Scope, reservations: Reservations): Reading {
   if (scope === "doubt") return "may_contain";
-  if (reservations.negationIndex < claim.start)
+  if (reservations.negationIndex < claim.start) {
     return scope === "trace" ? "may_contain" : "contains";
+  }
   if (!claim.isAboutProduct || scope === "serving") return "ignored";
   return reservations.finalReading ?? "free_from";
 }

@@ -41,13 +41,17 @@ const CLAIM_ENDINGS = new Set<PhraseKind | undefined>([
   "disjunction",
   "contains",
   "freeList",
-  "freePrefix",
 ]);
 
 /** Whether nothing from `index` on narrows the claim, as a noun does in "gluten-free oats". */
 function isClaimEnding(sentence: Sentence, index: number): boolean {
   const nextIndex = skipFillers(sentence, index, 1);
   const kind = sentence[nextIndex]?.kind;
+  if (kind === "freePrefix") {
+    // "Gluten free no eggs" is two claims, but in "Gluten free no" the marker is an answer.
+    const termIndex = skipFillers(sentence, nextIndex + 1, 1);
+    return isListTerm(sentence[termIndex]?.kind) && sentence[termIndex + 1]?.kind !== "freeSuffix";
+  }
   if (kind !== "colon") return CLAIM_ENDINGS.has(kind);
   // "Gluten free: yes"
   const answerEnd = skipFillers(sentence, nextIndex + 1, 1);
@@ -71,6 +75,13 @@ function isUnambiguousList(context: ClaimContext, markerKind: PhraseKind, run: T
   return isListMarker && !run.hasSubstance && context.isAllergenSection;
 }
 
+/** In "Free from nuts, milk is present", the words after the last term make it a new statement. */
+function isFinalRun(sentence: Sentence, run: TermRun): boolean {
+  const end = run.lastIndex + 1;
+  const endsWithComma = run.joiners[run.joiners.length - 1] === "comma";
+  return (endsWithComma ? end : skipFillers(sentence, end, 1)) === sentence.length;
+}
+
 function readPrefixClaim(context: ClaimContext, start: number): Claim | null {
   const { sentence } = context;
   const markerKind = sentence[start].kind;
@@ -84,9 +95,8 @@ function readPrefixClaim(context: ClaimContext, start: number): Claim | null {
   if (!isBeginning) return { start, end: firstIndex + 1, isAboutProduct: false };
 
   const run = readTermRun(sentence, firstIndex, 1);
-  const endsSentence = skipFillers(sentence, run.lastIndex + 1, 1) === sentence.length;
   let lastIndex = firstIndex;
-  if (endsSentence && (hasColon || isUnambiguousList(context, markerKind, run))) {
+  if (isFinalRun(sentence, run) && (hasColon || isUnambiguousList(context, markerKind, run))) {
     lastIndex = run.lastIndex;
   } else if (isClaimEnding(sentence, run.lastIndexBeforeComma + 1)) {
     lastIndex = run.lastIndexBeforeComma;

@@ -33,6 +33,7 @@ it.each([
   ["de", "Spuren von Nüssen sind nicht auszuschließen.", "?tree_nuts"],
   ["de", "Hergestellt in einem Betrieb, der auch Erdnüsse verarbeitet.", "?peanuts"],
   ["de", "Kann u. a. Milch enthalten.", "?milk"],
+  ["de", "Kann Spuren v. Senf u. Sellerie enthalten.", "?celery ?mustard"],
   ["de", "Haselnussspuren möglich", "?tree_nuts"],
   ["nl", "Melk. Kan sporen van pinda's en noten bevatten.", "+milk ?peanuts ?tree_nuts"],
   ["nl", "Gemaakt in een bedrijf waar ook ei en sesam worden verwerkt.", "?eggs ?sesame"],

@@ -88,6 +88,15 @@ function isReservation(phrases: Sentence): boolean {
   );
 }
 
+/** "Made on shared lines" names no allergen, so it may limit a claim in the sentence before it. */
+export function isUnspecificWarning(sentence: Sentence): boolean {
+  return (
+    hasKind(sentence, "trace", "doubt") &&
+    !hasKind(sentence, "allergen") &&
+    findHeadingMarker(sentence) === null
+  );
+}
+
 /** Splits `phrases` into sentences, and prefixes each list item with its heading's marker. */
 export function splitSentences(phrases: readonly Phrase[], titleMarker: Phrase | null): Sentence[] {
   const sentences: Phrase[][] = [];

@@ -51,7 +51,7 @@ const FOLDED_PUNCTUATION: Partial<Record<Token["kind"], string>> = { comma: ";",
 const WORD =
   "[A-Za-z\\u00ad\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u1fff\\u200b-\\u200d\\u2060\\u3040-\\ud7ff\\ufb00-\\ufb06\\uff21-\\uff5a]+";
 const NUMBER = "\\d{1,2}[.,]\\d{1,2}(?!\\d)|\\d+";
-const SYMBOL = "\\r\\n|[-,;/:?=–—•·|()[\\]{}.!&+%✓✔✗✘\\n\\r\\u2028]";
+const SYMBOL = "\\r\\n|[-,;/:?=–—•·|()[\\]{}.!&+%✓✔✅☑✗✘❌❎✕✖☒×\\n\\r\\u2028]";
 const TOKEN_PATTERN = new RegExp(`${WORD}|${NUMBER}|${SYMBOL}`, "g");
 const NON_ASCII = /[\u0080-\uffff]/;
 const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200d\u2060]/g;

@@ -13,7 +13,8 @@ export const DUTCH_TERMS: TermList = {
         emmer{koren|meel}, *mout*, *griesmeel*, gort, *parelgort*, *bulgur*, *couscous*, *seitan*,
         durum*, =zemelen, *haver{melk|room}, coeliakie, patentbloem, volkorenmeel, ~tarwe,
         ~tarwebloem, ~tarwemeel, ~tarwezetmeel, *tarwe-eiwit*`,
-      foods: `=bloem, =meel, zelfrijzend bakmeel, *brood*, *paneermeel*, *paneerlaag*, gepaneerd*,
+      foods: `=bloem, =meel, {bio|biologisch|biologische} {bloem|meel}, zelfrijzend bakmeel,
+        *brood*, *paneermeel*, *paneerlaag*, gepaneerd*,
         *beschuit*, *biscuit*, *koek*, *wafel*, *deeg*, *desem*, *noedel*, mie, =pasta,
         vermicelli, specul{aa|oo}s*, {peper|kruid}no{ot|ten}*, *crouton*, *bier, bier{gist|beslag}`,
     },
@@ -32,7 +33,7 @@ export const DUTCH_TERMS: TermList = {
     },
     fish: {
       names: `vis, vissen`,
-      sources: `vis*, *vis, zeevruchten*, *ansjovis*, *zalm*, *tonijn*, *kabeljauw*, *haring*,
+      sources: `vis*, *vis, *ansjovis*, *zalm*, *tonijn*, *kabeljauw*, *haring*,
         *makreel*, *makrelen*, *sardi{ne|en}*, *forel*, *paling*, *pangasius*, *tilapia*,
         {kool|wit|schel|stok}vis*, heek*, wijting*, schol, schol{filet|len}*, {zee|slib}tong*,
         tongfilet*, tongschar, schar, *heilbot*, *tarbot*, baars*,
@@ -57,7 +58,8 @@ export const DUTCH_TERMS: TermList = {
         *wei{poeder|eiwit|permeaat|proteïne|product}*, wei{concentraat|derivaat|bestanddel}*,
         *caseïn*, *kwark*, *wrongel*, hangop, *roomboter*, *boter{vet|olie|concentraat}*,
         *mozzarella*, *mascarpone*, *ricotta*, parmeza{an|anse}*, goudse, edammer, maasdammer,
-        emmentaler*, *cheddar*, feta*, ~melk, ~melkpoeder, ~weipoeder`,
+        emmentaler*, *cheddar*, feta*, ~melk, ~melkpoeder, ~weipoeder,
+        {koe|geiten|schapen}- en kokosmelk`,
       foods: `*boter*, room*, *room, *slagroom*, *kaas*, *kazen*, *yoghurt*, vla, witte chocolade`,
     },
     tree_nuts: {
@@ -95,7 +97,7 @@ export const DUTCH_TERMS: TermList = {
   markers: {
     heading: `ingrediënt{|en}, allerge{en|nen}, allerg{ie|enen}{informatie|info|advies|wijzer},
       samenstelling`,
-    contains: `bevat, behalve, uitgezonderd, maar`,
+    contains: `bevat, behalve, uitgezonderd, maar, wel`,
     trace: `kan, kunnen, *sporen, spoor, spoortjes, mogelijk{|e}, eventue{el|le}, fabriek,
       bedrijf, bakkerij, omgeving, ruimte, atelier, werkplaats,
       productie{lijn|ruimte|locatie|omgeving}, kruisbesmetting, waar ook,
