@@ -33,7 +33,7 @@ async function readProduct(path: string, { language, url }: Options): Promise<Pr
   if (content.kind === "product") return content.product;
   throw new ContentError(
     "no_product",
-    `The body is a linkset. The app would fetch ${content.links[0]}; validate that response`,
+    `The body is a linkset. Validate the response of its best link, ${content.links[0]}`,
   );
 }
 

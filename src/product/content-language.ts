@@ -31,8 +31,9 @@ const SAMPLE_LENGTH = 2000;
 
 /** Returns the primary subtag of a declared language, or null if the value names none. */
 export function parseLanguageTag(value: unknown): string | null {
-  if (typeof value !== "string" || value.length > MAX_TAG_LENGTH || value.includes(","))
+  if (typeof value !== "string" || value.length > MAX_TAG_LENGTH || value.includes(",")) {
     return null;
+  }
   const subtag = getPrimaryLanguage(value);
   if (subtag.length > 2) {
     const namedLanguage = LANGUAGES_BY_NAME.get(foldTerm(subtag));
@@ -42,7 +43,7 @@ export function parseLanguageTag(value: unknown): string | null {
 }
 
 /** For content that declares no language. Returns null unless one language clearly leads. */
-export function recogniseLanguage(texts: string[]): Language | null {
+export function recognizeLanguage(texts: string[]): Language | null {
   const sample = texts.map((text) => text.slice(0, SAMPLE_LENGTH)).join(" ");
   const words = new Set(
     sample
@@ -65,3 +66,8 @@ export function getWording(language: string) {
 }
 
 export type Wording = ReturnType<typeof getWording>;
+
+export function formatBoolean(value: boolean, language: string): string {
+  const { yes, no } = getWording(language);
+  return value ? yes : no;
+}

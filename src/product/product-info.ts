@@ -31,7 +31,7 @@ const sectionSchema = z.discriminatedUnion("kind", [
     ...sectionFields,
     kind: z.literal("list"),
     body: z.array(z.string()),
-    /** How many leading items are the app's wording of structured allergens, not the host's text. */
+    /** How many leading items are the app's wording of structured data, not the host's text. */
     generatedItemCount: z.number().optional(),
   }),
   z.object({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ContentError } from "./content-error";
+import { formatBoolean } from "./content-language";
 import { MAX_VALUE_COUNT } from "./content-limits";
 import { foldTerm, isJsonObject, toArray, type JsonObject } from "./json-value";
 import { assertRawTextLength } from "./plain-text";
@@ -15,6 +16,7 @@ const MAX_FOLDED_KEY_COUNT = 100;
 /** Marks an untitled list of traces, which would read as "contains" under the title "Allergens". */
 export const TRACE_LIST_KEY = "traces";
 const TRACE_KEYS = new Set(["maycontain", "traces"]);
+const SECTION_FIELD_KEYS = ["ingredients", "allergens", ...TRACE_KEYS];
 
 export const scalarSchema = z.union([z.string(), z.number().transform(String)]);
 
@@ -25,17 +27,25 @@ const sectionSchema = z.object({
   body: z.unknown().optional(),
 });
 
-const rowSchema = z.union([
+/** A longer list in one table cell is reported as unreadable: zod cannot be suspended. */
+const MAX_CELL_ITEM_COUNT = 100;
+
+const cellSchema = z.union([
+  scalarSchema,
+  z.boolean(),
   z
-    .object({ label: scalarSchema, value: scalarSchema, unit: z.string().catch("") })
-    .transform(({ label, value, unit }) => ({
-      label,
-      value: value.endsWith(unit) ? value : `${value} ${unit}`,
-    })),
-  z.tuple([scalarSchema, scalarSchema]).transform(([label, value]) => ({ label, value })),
+    .array(z.unknown())
+    .max(MAX_CELL_ITEM_COUNT)
+    .pipe(z.array(scalarSchema))
+    .transform((items) => items.join(", ")),
 ]);
 
-type Row = z.infer<typeof rowSchema>;
+const rowSchema = z.union([
+  z.object({ label: scalarSchema, value: cellSchema, unit: z.string().catch("") }),
+  z.tuple([scalarSchema, cellSchema]).transform(([label, value]) => ({ label, value, unit: "" })),
+]);
+
+type Row = Extract<Section, { kind: "table" }>["body"][number];
 type SectionHeader = Pick<Section, "key" | "title">;
 
 /** Adds the folded spelling of each key. */
@@ -46,16 +56,22 @@ export function foldKeys(object: JsonObject): JsonObject {
   return { ...Object.fromEntries(foldedEntries), ...object };
 }
 
-/** A section with an unreadable item keeps its other items, and is reported as well. */
+/**
+ * Reads the sections of a ProductInfo document, with booleans worded in `language`. A section with
+ * an unreadable item keeps its other items, and is reported as well.
+ */
 export function* readSections(
-  rawSections: unknown,
+  document: JsonObject,
+  language: string,
 ): Task<{ sections: Section[]; unreadableSections: SectionHeader[] }> {
   const sections: Section[] = [];
   const unreadableSections: SectionHeader[] = [];
   let valueCount = 0;
-  for (const rawSection of listSections(rawSections)) {
+  for (const rawSection of [...listSections(document.sections), ...listFieldSections(document)]) {
     yield;
-    const fields = sectionSchema.parse(isJsonObject(rawSection) ? foldKeys(rawSection) : {});
+    const fields = sectionSchema.parse(
+      isJsonObject(rawSection) ? foldKeys(rawSection) : { body: rawSection },
+    );
     const rawItems = listItems(fields.body);
     valueCount += rawItems.length + 1;
     if (valueCount > MAX_VALUE_COUNT) {
@@ -70,7 +86,7 @@ export function* readSections(
     const items: (string | Row)[] = [];
     for (const rawItem of rawItems) {
       yield;
-      const item = readItem(rawItem);
+      const item = readItem(rawItem, language);
       if (item !== null) items.push(item);
     }
     if (items.length > 0) sections.push(createSection(header, fields.kind, fields.body, items));
@@ -88,19 +104,29 @@ function listSections(rawSections: unknown): unknown[] {
   );
 }
 
+/** Allergen text in a top-level field is a misplaced section, not an extra field to ignore. */
+function listFieldSections(document: JsonObject): unknown[] {
+  return SECTION_FIELD_KEYS.filter((key) => toArray(document[key]).length > 0).map((key) => ({
+    key,
+    body: document[key],
+  }));
+}
+
 /** An object that is not itself a row is a table from label to value. */
 function listItems(body: unknown): unknown[] {
   return isJsonObject(body) && !("label" in body) ? Object.entries(body) : toArray(body);
 }
 
-function readItem(rawItem: unknown): string | Row | null {
+function readItem(rawItem: unknown, language: string): string | Row | null {
   if (rawItem === null) return "";
   if (typeof rawItem !== "object") return scalarSchema.safeParse(rawItem).data ?? null;
-  return (
+  const row =
     rowSchema.safeParse(rawItem).data ??
-    (isJsonObject(rawItem) ? rowSchema.safeParse(foldKeys(rawItem)).data : null) ??
-    null
-  );
+    (isJsonObject(rawItem) ? rowSchema.safeParse(foldKeys(rawItem)).data : undefined);
+  if (row === undefined) return null;
+  const { label, value, unit } = row;
+  if (typeof value === "boolean") return { label, value: formatBoolean(value, language) };
+  return { label, value: value.endsWith(unit) ? value : `${value} ${unit}` };
 }
 
 /** The body's own shape wins over a declared kind that cannot hold it. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { getErrorKind, parseProduct, readFixture } from "../../test/support/content-bodies";
+import { getErrorKind, GTIN, parseProduct, readFixture } from "../../test/support/content-bodies";
 
 const CLEAN = JSON.parse(readFixture("product-info.json"));
 const CODE = {
@@ -53,6 +53,12 @@ describe("ProductInfo fields", () => {
     expect(getErrorKind({ name: "NotFound", message: "No such product" })).toBe("no_product");
   });
 
+  it.each(["gtin", "EAN"])("refuses another product's %s in place of codeId", (key) => {
+    const code = { ...CODE, codeId: GTIN };
+    const document = { ...CLEAN, codeId: undefined, [key]: "4000417025005" };
+    expect(getErrorKind(document, { code })).toBe("wrong_product");
+  });
+
   it("refuses text in another encoding than UTF-8", () => {
     expect(() => parseProduct(Buffer.from(JSON.stringify(CLEAN), "latin1"))).toThrow("UTF-8");
   });
@@ -82,6 +88,9 @@ describe("ProductInfo sections", () => {
     [{ kind: "text", body: ["One.", "Two."] }, "text", "One.\nTwo."],
     [{ kind: "bullets", body: ["Milk", null, ""] }, "list", ["Milk"]],
     [{ kind: "table", body: { Salt: 0 } }, "table", [{ label: "Salt", value: "0" }]],
+    [{ body: { Milk: true } }, "table", [{ label: "Milk", value: "Yes" }]],
+    [{ body: [{ label: "Milk", value: false }] }, "table", [{ label: "Milk", value: "No" }]],
+    [{ body: { Traces: ["egg", "soy"] } }, "table", [{ label: "Traces", value: "egg, soy" }]],
     [{ body: [["Salt", "1 g"]] }, "table", [{ label: "Salt", value: "1 g" }]],
     [
       { body: [{ label: "Salt", value: 1, unit: "g" }] },
@@ -104,7 +113,7 @@ describe("ProductInfo sections", () => {
     ]);
   });
 
-  it.each([null, undefined, true, { milk: true }, [{ code: "AM" }]])(
+  it.each([null, undefined, true, { milk: { level: 1 } }, [{ code: "AM" }]])(
     "reports the body %j",
     (body) => {
       expect(parseSections([{ key: "allergens", body }])).toMatchObject({
@@ -121,9 +130,25 @@ describe("ProductInfo sections", () => {
     });
   });
 
-  it("reports a section that is not an object", () => {
-    expect(parseSections(["Contains milk"]).unreadableSections).toEqual([
+  it("reads a string in place of a section", () => {
+    expect(parseSections(["Contains milk"]).sections).toEqual([
+      { key: "other", title: "Further information", kind: "text", body: "Contains milk" },
+    ]);
+  });
+
+  it("reports a section that is neither an object nor text", () => {
+    expect(parseSections([true]).unreadableSections).toEqual([
       { key: "other", title: "Further information" },
+    ]);
+  });
+
+  it("reads ingredients and allergens from top-level fields", () => {
+    const fields = { ingredients: "Oats", allergens: ["Gluten"], may_contain: ["Nuts"] };
+    const product = parseProduct({ codeId: "1", language: "en", name: "Oats", ...fields });
+    expect(product.sections.map(({ title, body }) => [title, body])).toEqual([
+      ["Ingredients", "Oats"],
+      ["Allergens", ["Gluten"]],
+      ["May contain", ["Nuts"]],
     ]);
   });
 });

@@ -1,8 +1,11 @@
 import { z } from "zod";
 import { isSameCodeId } from "./code-match";
 import { ContentError } from "./content-error";
-import { getWording, parseLanguageTag, recogniseLanguage } from "./content-language";
+import { getWording, parseLanguageTag, recognizeLanguage } from "./content-language";
 import { finishProduct } from "./finish-product";
+import { createDataNode } from "./json-ld/data-node";
+import { matchIdentity } from "./json-ld/product-identity";
+import { createRootScope } from "./json-ld/term-scope";
 import { isJsonObject, type JsonObject } from "./json-value";
 import type { ParseContext, ScannedCode } from "./parse-context";
 import { findCategory } from "./product-category";
@@ -23,7 +26,6 @@ const documentSchema = z.object({
     .catch(""),
   category: optionalText,
   packsize: optionalText,
-  sections: z.unknown().optional(),
   updatedat: optionalText,
 });
 
@@ -46,11 +48,15 @@ export function findProductFields(document: unknown): JsonObject | null {
 export function* mapProductJson(fields: JsonObject, context: ParseContext): Task<ProductInfo> {
   const document = documentSchema.parse(fields);
   const codeId = resolveCodeId(document.codeid, context.code);
-  const { sections, unreadableSections } = yield* readSections(document.sections);
+  if (document.codeid === "" && context.code) assertNoOtherGtin(fields, context.code);
+  const declaredLanguage = parseLanguageTag(document.language) ?? context.documentLanguage;
+  const { sections, unreadableSections } = yield* readSections(
+    fields,
+    declaredLanguage ?? context.requestedLanguage,
+  );
   const knownLanguage =
-    parseLanguageTag(document.language) ??
-    context.documentLanguage ??
-    recogniseLanguage(sections.slice(0, SAMPLED_SECTION_COUNT).flatMap(listTexts));
+    declaredLanguage ??
+    recognizeLanguage(sections.slice(0, SAMPLED_SECTION_COUNT).flatMap(listTexts));
   const language = knownLanguage ?? context.requestedLanguage;
   const wording = getWording(language);
   const titles: Record<string, string> = wording.sections;
@@ -90,4 +96,11 @@ function resolveCodeId(identifier: string | number, code: ScannedCode | null): s
     "wrong_product",
     `The response has codeId ${text.slice(0, 64)}, but the code is ${code.codeId}`,
   );
+}
+
+/** A shop's API can answer with a `gtin` or an `ean` in place of `codeId`. */
+function assertNoOtherGtin(fields: JsonObject, code: ScannedCode) {
+  const source = { object: fields, scope: createRootScope(null), findDefinition: () => undefined };
+  if (matchIdentity(createDataNode([source]), code.codeId) !== "different") return;
+  throw new ContentError("wrong_product", `The response has another GTIN than ${code.codeId}`);
 }

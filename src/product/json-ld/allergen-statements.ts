@@ -95,8 +95,9 @@ function getDeclaredLevel({ type, level }: Statement, allergen: AllergenKey): Al
   if (type?.kind === "uncertain") {
     return type.allergens.includes(allergen) && level !== "free_from" ? "may_contain" : null;
   }
-  if ((type?.kind !== "group" && type?.kind !== "member") || type.allergen !== allergen)
+  if ((type?.kind !== "group" && type?.kind !== "member") || type.allergen !== allergen) {
     return null;
+  }
   if (level === "free_from") return type.kind === "group" ? level : null;
   return level === "unstated" ? "may_contain" : level;
 }

@@ -3,7 +3,7 @@ import { SECTION_KEYS, type ProductInfo, type Section, type SectionKey } from ".
 import type { Task } from "../time-slicing";
 import { readAllergenStatements } from "./allergen-statements";
 import { readContactRows } from "./contact-rows";
-import type { DataNode } from "./data-node";
+import { TRUE_NODE, type DataNode } from "./data-node";
 import { selectTranslation, type LocalizedText } from "./localized-text";
 import { readNutritionRows } from "./nutrition-rows";
 import { readOtherRows, type SectionTexts } from "./text-sections";
@@ -23,8 +23,12 @@ export function* createSections(
   language: string,
   unreadKeys: SectionKey[],
 ): Task<Pick<ProductInfo, "sections" | "declaredAllergens" | "unreadableSections">> {
-  const titles = getWording(language).sections;
+  const { sections: titles, recalled } = getWording(language);
   const allergens = yield* readAllergenStatements(product, language);
+  const generatedLinesByKey: Partial<Record<SectionKey, string[]>> = {
+    allergens: allergens.lines,
+    warnings: isRecalled(product) ? [recalled] : [],
+  };
   const sections: Section[] = [];
   const unreadableKeys = new Set<SectionKey | "other">(unreadKeys);
   if (!allergens.isComplete) unreadableKeys.add("allergens");
@@ -41,7 +45,7 @@ export function* createSections(
     if (!isComplete) unreadableKeys.add(key);
     const linesByLanguage = groupLinesByLanguage(texts, language);
     const lines = linesByLanguage.get(language) ?? [];
-    const generatedLines = key === "allergens" ? allergens.lines : [];
+    const generatedLines = generatedLinesByKey[key] ?? [];
     if (generatedLines.length === 0) {
       sections.push({ key, title, kind: "text", body: lines.join("\n") });
     } else {
@@ -60,6 +64,12 @@ export function* createSections(
     declaredAllergens: allergens.declaredAllergens,
     unreadableSections: [...unreadableKeys].map((key) => ({ key, title: titles[key] })),
   };
+}
+
+function isRecalled(product: DataNode): boolean {
+  return product
+    .getValues("isproductrecalled")
+    .some((value) => (value.kind === "literal" ? value.text === "true" : value === TRUE_NODE));
 }
 
 /** Takes the best translation of each text. Merged descriptions of a product repeat lines. */

@@ -1,5 +1,5 @@
 import { ContentError } from "../content-error";
-import { parseLanguageTag } from "../content-language";
+import { formatBoolean, parseLanguageTag } from "../content-language";
 import { MAX_VALUE_COUNT } from "../content-limits";
 import { isJsonObject, toArray, type JsonObject } from "../json-value";
 import { enterScope, resolveTerm, type TermScope } from "./term-scope";
@@ -36,6 +36,13 @@ interface RawProperty {
   source: NodeSource;
 }
 
+/** The value `true`. */
+export const TRUE_NODE: DataNode = {
+  kind: "node",
+  getPropertyNames: () => [],
+  getValues: () => [],
+};
+
 /** A long text counts as several values, or references could repeat it without bound. */
 const CHARACTERS_PER_VALUE = 100;
 
@@ -63,7 +70,11 @@ export function createDataNode(sources: NodeSource[]): DataNode {
       for (const key of keys) {
         const { name, language } = resolveTerm(source.scope, key);
         const rawProperties = properties.get(name) ?? [];
-        rawProperties.push({ value: source.object[key], language, source });
+        const value = source.object[key];
+        // The `value` of a PropertyValue such as "Contains nuts" may be a boolean.
+        const isAnswer = name === "value" && typeof value === "boolean";
+        const wordedValue = isAnswer ? formatBoolean(value, language ?? "en") : value;
+        rawProperties.push({ value: wordedValue, language, source });
         properties.set(name, rawProperties);
       }
     }
@@ -91,9 +102,10 @@ export function createDataNode(sources: NodeSource[]): DataNode {
     return items.flatMap((item): DataValue[] => {
       if (Array.isArray(item)) return readValues({ value: item, language, source });
       if (isJsonObject(item)) return readObject(item, source);
-      // Templates write `false` for a missing value. `true` says something, but nothing readable.
+      // Templates write `false` for a missing value.
       if (item === null || item === false) return [];
-      if (item === true) return [createNode(new Map())];
+      // `true` has no text, so a text property reports it as unreadable.
+      if (item === true) return [TRUE_NODE];
       const text = String(item);
       countValues(Math.floor(text.length / CHARACTERS_PER_VALUE));
       return [{ kind: "literal", text, language }];

@@ -180,3 +180,31 @@ describe("the language of linked data", () => {
     expect(parseProperties(properties, "de").language).toBe(language);
   });
 });
+
+describe("boolean properties", () => {
+  it.each([true, "true", { "@value": true }])("warns of isProductRecalled %j", (value) => {
+    expect(parseProperties({ isProductRecalled: value }).sections).toMatchObject([
+      { key: "warnings", body: ["The maker has recalled this product."] },
+    ]);
+  });
+
+  it.each([false, "false"])("gives no warning for isProductRecalled %j", (value) => {
+    expect(parseProperties({ isProductRecalled: value }).sections).toEqual([]);
+  });
+
+  it("words the value of an additionalProperty", () => {
+    const additionalProperty = [
+      { name: "Contains nuts", value: true },
+      { name: "Vegan", value: false },
+    ];
+    expect(parseProperties({ additionalProperty }).sections[0].body).toEqual([
+      { label: "Contains nuts", value: "Yes" },
+      { label: "Vegan", value: "No" },
+    ]);
+  });
+});
+
+it("does not report an additionalProperty with an empty value as unreadable", () => {
+  const product = parseProperties({ additionalProperty: { name: "Colour", value: "" } });
+  expect(product.unreadableSections).toBeUndefined();
+});

@@ -1,5 +1,5 @@
 import type { CategoryKey } from "@/label-format/category";
-import { recogniseLanguage } from "../content-language";
+import { recognizeLanguage } from "../content-language";
 import { finishProduct } from "../finish-product";
 import type { ParseContext } from "../parse-context";
 import { findCategory } from "../product-category";
@@ -26,7 +26,7 @@ export function* mapLinkedProduct(
   context: ParseContext,
   unreadKeys: SectionKey[] = [],
 ): Task<ProductInfo> {
-  /** A variant inherits its group's name and brand, but never ingredients or allergens. */
+  /** A variant inherits its group's name, brand and summary, but never ingredients or allergens. */
   function getInheritedTexts(...names: string[]): LocalizedText[] {
     const texts = getTexts(product, ...names);
     return texts.length === 0 && group ? getTexts(group, ...names) : texts;
@@ -34,7 +34,9 @@ export function* mapLinkedProduct(
 
   const textsByKey: TextsByKey = new Map();
   for (const key of SECTION_KEYS) {
-    textsByKey.set(key, yield* readSectionTexts(product, key));
+    const ownTexts = yield* readSectionTexts(product, key);
+    const isInherited = group !== null && key === "summary" && ownTexts.texts.length === 0;
+    textsByKey.set(key, isInherited ? yield* readSectionTexts(group, key) : ownTexts);
     yield;
   }
   const mainNames = getInheritedTexts(...NAME_PROPERTIES);
@@ -84,7 +86,7 @@ function findProductLanguage(
   const texts = allergenTexts.length > 0 ? allergenTexts : taggedTexts;
   return (
     selectLanguage(texts, requestedLanguage) ??
-    recogniseLanguage(untaggedTexts.map(({ text }) => text))
+    recognizeLanguage(untaggedTexts.map(({ text }) => text))
   );
 }
 

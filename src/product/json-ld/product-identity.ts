@@ -3,7 +3,7 @@ import { parsePayload } from "@/label-format/payload";
 import { isSameCodeId } from "../code-match";
 import { getIdentifiers, getNodes, type DataNode } from "./data-node";
 
-const GTIN_PROPERTIES = ["gtin", "gtin14", "gtin13", "gtin12", "gtin8"];
+const GTIN_PROPERTIES = ["gtin", "gtin14", "gtin13", "gtin12", "gtin8", "ean", "upc"];
 const URL_PROPERTIES = ["hasgs1digitallink", "@id", "url"];
 const MAKER_ID_PROPERTIES = ["productid", "sku", "identifier", "mpn"];
 /** One `/aqr/` id of 8 digits in ten has a valid check digit by chance. */

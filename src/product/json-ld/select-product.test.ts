@@ -70,6 +70,14 @@ describe("selection by identifier", () => {
     const product = parseProduct({ ...NUTS, "@type": "ProductGroup", hasVariant }, CONTEXT);
     expect(product).toMatchObject({ name: "Nuts", sections: [] });
   });
+
+  it("gives a variant its group's description", () => {
+    const hasVariant = [{ "@type": "Product", name: "Oats, 1 kg", gtin: GTIN }];
+    const group = { "@type": "ProductGroup", name: "Oats", description: "Rolled", hasVariant };
+    expect(parseProduct(group, CONTEXT).sections).toMatchObject([
+      { key: "summary", body: "Rolled" },
+    ]);
+  });
 });
 
 describe("selection without a matching identifier", () => {

@@ -75,7 +75,7 @@ export function* readSectionTexts(product: DataNode, key: SectionKey): Task<Sect
 export function readOtherRows(product: DataNode, language: string): TableContent {
   const table: TableContent = { rows: [], isComplete: true };
   for (const property of getNodes(product, "additionalproperty")) {
-    if (findPropertySection(property) !== null) continue;
+    if (findPropertySection(property) !== null || isBlankProperty(property)) continue;
     const label = selectLine(getTexts(property, "name", "propertyid"), language);
     const values = getLiterals(property, "value");
     const value =
@@ -84,6 +84,15 @@ export function readOtherRows(product: DataNode, language: string): TableContent
     else table.rows.push({ label, value });
   }
   return table;
+}
+
+/** Shop templates print every attribute, including those that the product leaves empty. */
+function isBlankProperty(property: DataNode): boolean {
+  const values = property.getValues("value");
+  return (
+    values.length > 0 &&
+    values.every((value) => value.kind === "literal" && value.text.trim() === "")
+  );
 }
 
 function joinTranslation(text: LocalizedText, language: string): string {
