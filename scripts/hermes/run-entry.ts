@@ -1,3 +1,4 @@
+import "./polyfills";
 import { decodeInput, type EncodedInput } from "./input-encoding";
 
 /** The Hermes shell's only output function. */
@@ -8,7 +9,10 @@ export type EntryResult<Output> =
   | { status: "returned"; output: Output }
   | { status: "threw"; message: string };
 
-/** Runs inside Hermes: calls `entry` with the embedded input and prints the result as JSON. */
+/**
+ * Runs inside Hermes: calls `entry` with the embedded input and prints the result as JSON.
+ * @public Imported by the source that `bundleForHermes` generates.
+ */
 export async function runEntry(entry: (input: unknown) => unknown, encoded: EncodedInput) {
   let result: EntryResult<unknown>;
   try {

@@ -10,7 +10,7 @@ import { normalizeModules } from "./normalize-modules";
 import { createSymbolReader, type DecodedSymbol } from "./read-symbol";
 import type { FrameContext } from "./sample-lattice";
 
-export interface QrReading {
+interface QrReading {
   /** Null until the symbol is decoded, and in a frame that seems to show another symbol. */
   payload: string | null;
   /** The track has moved to another symbol, and must be replaced together with its reader. */

@@ -18,7 +18,7 @@ export interface DecodedSymbol {
 }
 
 /** What one frame shows of a symbol. */
-export interface SymbolReading {
+interface SymbolReading {
   grid: ModuleGrid;
   symbol: DecodedSymbol | null;
   /** `symbol` comes from the average of several frames, so this frame may show another. */
