@@ -125,6 +125,16 @@ describe("languages", () => {
   });
 });
 
+const PREPOSITIONS = {
+  en: "of with in from",
+  fr: "de du au en",
+  de: "mit aus in von",
+  it: "di al con in",
+  es: "de con en al",
+  nl: "met van in uit",
+  pt: "de do com em",
+};
+
 describe.each(LANGUAGES)("the %s term list", (language) => {
   const terms = ALLERGEN_KEYS.flatMap((allergen) =>
     expandPatterns(Object.values(TERM_LISTS[language].allergens[allergen]).join(","))
@@ -132,11 +142,25 @@ describe.each(LANGUAGES)("the %s term list", (language) => {
       .map((pattern) => ({ allergen, text: pattern.replace(/[*=]/g, "") })),
   );
 
+  function isHidden({ allergen, text }) {
+    return !checkText(language, "ingredients", text).includes(`+${allergen}`);
+  }
+
   it("has no term that a lookalike or marker hides", () => {
-    const hiddenTerms = terms.filter(
-      ({ allergen, text }) => !checkText(language, "ingredients", text).includes(`+${allergen}`),
+    expect(terms.filter(isHidden)).toEqual([]);
+  });
+
+  // Matching ignores spaces, so a lookalike such as "deleite" would hide "de leite".
+  it("has no allergen name that a neighbouring preposition hides", () => {
+    const texts = ALLERGEN_KEYS.flatMap((allergen) =>
+      expandPatterns(TERM_LISTS[language].allergens[allergen].names).flatMap((pattern) =>
+        PREPOSITIONS[language].split(" ").map((word) => ({
+          allergen,
+          text: `xyz ${word} ${pattern.replaceAll("*", "")} ${word} xyz`,
+        })),
+      ),
     );
-    expect(hiddenTerms).toEqual([]);
+    expect(texts.filter(isHidden)).toEqual([]);
   });
 
   it("finds every term of any ingredient list", () => {
