@@ -19,12 +19,13 @@ function isMisspelling(word: string, term: string): boolean {
 
 /** Returns the term that the folded `word`, or its singular, misspells. */
 export function findMisspelledTerm(word: string, indexes: readonly TermIndex[]): Term | null {
-  const firstLetter = word[0];
+  const firstCharacterCode = word.charCodeAt(0);
   for (const { typoTerms, pluralSuffix } of indexes) {
-    for (const term of typoTerms) {
-      if (term.text[0] !== firstLetter) continue;
+    const terms = typoTerms.get(firstCharacterCode);
+    if (!terms) continue;
+    const hasSuffix = pluralSuffix !== "" && word.endsWith(pluralSuffix);
+    for (const term of terms) {
       if (isMisspelling(word, term.text)) return term;
-      const hasSuffix = pluralSuffix !== "" && word.endsWith(pluralSuffix);
       if (hasSuffix && isMisspelling(word.slice(0, -pluralSuffix.length), term.text)) return term;
     }
   }

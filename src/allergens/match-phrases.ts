@@ -1,10 +1,5 @@
-import {
-  type AllergenMeaning,
-  getBucketKey,
-  type Term,
-  type TermIndex,
-  type TermMeaning,
-} from "./term-index";
+import { type Candidate, createCandidateFinder } from "./term-candidates";
+import type { AllergenMeaning, Term, TermIndex, TermMeaning } from "./term-index";
 import { findMisspelledTerm } from "./find-misspelled-term";
 import type { PunctuationKind, Token } from "./tokenize";
 
@@ -40,7 +35,6 @@ interface TermMatch {
 const OVERLAPPING_KINDS = new Set<PhraseKind>(["allergen", "lookalike", "doubt"]);
 /** A term may join words ("Soja-Milch"), but "pesca da" is not "pescada", nor "mal zu" "Malz". */
 const SHORT_WORD = /^[a-z]{1,2}$/;
-const NO_TERMS: readonly Term[] = [];
 const NO_MEANINGS: readonly AllergenMeaning[] = [];
 /** Suffixes that may follow a whole-word term without a space, as in "eifrei". */
 const ATTACHED_FREE_SUFFIXES = new Set(["frei", "vrij", "free"]);
@@ -121,27 +115,14 @@ function selectMatch(current: TermMatch | null, candidate: TermMatch | null): Te
 
 function findLongestMatch(
   text: JoinedText,
-  indexes: readonly TermIndex[],
+  candidates: readonly Candidate[],
   offset: number,
   tokenIndex: number,
 ): TermMatch | null {
-  const { characters } = text;
-  const key = getBucketKey(characters, offset);
-  const isWordStart = offset === text.offsets[tokenIndex];
   let longest: TermMatch | null = null;
-  for (const index of indexes) {
-    const stems = index.stemTerms.get(key);
-    // Most positions are inside a word and begin no stem.
-    if (!isWordStart && !stems) continue;
-    const buckets = isWordStart
-      ? [index.wordTerms.get(key), index.wordTerms.get(characters.charCodeAt(offset)), stems]
-      : [stems];
-    for (const bucket of buckets) {
-      for (const term of bucket ?? NO_TERMS) {
-        if (!characters.startsWith(term.text, offset)) continue;
-        longest = selectMatch(longest, matchTerm(text, term, index, offset, tokenIndex));
-      }
-    }
+  for (const { term, index } of candidates) {
+    if (!text.characters.startsWith(term.text, offset)) continue;
+    longest = selectMatch(longest, matchTerm(text, term, index, offset, tokenIndex));
   }
   return longest;
 }
@@ -152,6 +133,7 @@ function findLongestMatch(
  */
 export function matchPhrases(tokens: readonly Token[], indexes: readonly TermIndex[]): Phrase[] {
   const text = joinTokens(tokens);
+  const findCandidates = createCandidateFinder(text.characters, indexes);
   const phrases: Phrase[] = [];
   let coveredOffset = 0;
 
@@ -163,7 +145,8 @@ export function matchPhrases(tokens: readonly Token[], indexes: readonly TermInd
     }
     let isInUnknownPart = false;
     for (let offset = tokenOffset; offset < text.offsets[tokenIndex + 1]; offset += 1) {
-      const match = findLongestMatch(text, indexes, offset, tokenIndex);
+      const candidates = findCandidates(offset, offset === tokenOffset);
+      const match = candidates.length > 0 && findLongestMatch(text, candidates, offset, tokenIndex);
       const canStart = match && (offset >= coveredOffset || OVERLAPPING_KINDS.has(match.kind));
       if (canStart && match.endOffset > coveredOffset) {
         const matchEnd = tokens[match.lastTokenIndex].end;

@@ -30,8 +30,8 @@ export interface TermIndex {
   wordTerms: TermBuckets;
   /** Terms that may begin anywhere in a word. */
   stemTerms: TermBuckets;
-  /** Terms whose misspellings match. */
-  typoTerms: Term[];
+  /** Terms whose misspellings match, by the code of their first character. */
+  typoTerms: TermBuckets;
   /** Shorter terms do not match. */
   minTermLength: number;
 }
@@ -78,6 +78,12 @@ export function expandPatterns(patterns: TermPatterns): string[] {
   return expansions;
 }
 
+function addToBucket(buckets: TermBuckets, key: number, term: Term): void {
+  const bucket = buckets.get(key);
+  if (bucket) bucket.push(term);
+  else buckets.set(key, [term]);
+}
+
 function addTerms(index: TermIndex, patterns: TermPatterns, meaning: TermMeaning): void {
   for (const pattern of expandPatterns(patterns)) {
     const prefix = pattern[0];
@@ -88,14 +94,12 @@ function addTerms(index: TermIndex, patterns: TermPatterns, meaning: TermMeaning
     const text = isSeparateWords ? body.replace("_", "") : body;
     const term = { text, meaning, hasOpenEnd, isWholeItem: prefix === "=", isSeparateWords };
     if (prefix === "~") {
-      index.typoTerms.push(term);
+      addToBucket(index.typoTerms, text.charCodeAt(0), term);
       continue;
     }
     const buckets = prefix === "*" ? index.stemTerms : index.wordTerms;
     const key = text.length === 1 ? text.charCodeAt(0) : getBucketKey(text, 0);
-    const bucket = buckets.get(key);
-    if (bucket) bucket.push(term);
-    else buckets.set(key, [term]);
+    addToBucket(buckets, key, term);
   }
 }
 
@@ -108,7 +112,7 @@ function buildTermIndex({ pluralSuffix, allergens, lookalikes, markers }: TermLi
     pluralSuffix,
     wordTerms: new Map(),
     stemTerms: new Map(),
-    typoTerms: [],
+    typoTerms: new Map(),
     minTermLength: 0,
   };
   for (const allergen of ALLERGEN_KEYS) {
@@ -132,5 +136,9 @@ export function getTermIndex(language: Language): TermIndex {
 
 /** Returns the index of `language` for text that shows no sign of being in that language. */
 export function getFallbackTermIndex(language: Language): TermIndex {
-  return { ...getTermIndex(language), typoTerms: [], minTermLength: MIN_FALLBACK_TERM_LENGTH };
+  return {
+    ...getTermIndex(language),
+    typoTerms: new Map(),
+    minTermLength: MIN_FALLBACK_TERM_LENGTH,
+  };
 }
