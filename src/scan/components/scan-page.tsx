@@ -56,7 +56,7 @@ export function ScanPage({ scanner }: { scanner: Scanner }) {
           arrow={<DirectionArrow scanner={scanner} />}
           navigation={<NavigationButtons scanner={scanner} isTopBar={isOverlay} />}
           status={<StatusLine ref={statusRef} scanner={scanner} />}
-          results={<ScanResults scanner={scanner} />}
+          results={<ScanResults scanner={scanner} isOverlay={isOverlay} />}
           mainAction={<MainAction scanner={scanner} openRef={openRef} />}
           controls={<ScanControls scanner={scanner} isOverlay={isOverlay} />}
           torch={<TorchSwitch scanner={scanner} isOverlay={isOverlay} />}

@@ -14,8 +14,14 @@ import { getContentErrorMessage } from "@/history/content-error-message";
 import type { Scanner } from "../scanner";
 import { ProductSummary } from "./product-summary";
 
+interface ScanResultsProps {
+  scanner: Scanner;
+  /** False in the scrolling layout, where the status line follows directly. */
+  isOverlay: boolean;
+}
+
 /** The text of every announcement that the status line does not show. Often there is none. */
-export function ScanResults({ scanner }: { scanner: Scanner }) {
+export function ScanResults({ scanner, isOverlay }: ScanResultsProps) {
   const { t, i18n } = useTranslation();
   const message = useStore(scanner.accessibility, (state) => state.message);
   const { product, isLoading, errorKind, hint, isLastScanned } = useStore(
@@ -28,7 +34,7 @@ export function ScanResults({ scanner }: { scanner: Scanner }) {
   if (!product && !isLoading && !errorKind && !hint && !message) return null;
 
   return (
-    <View style={styles.results}>
+    <View style={[styles.results, !isOverlay && styles.divided]}>
       {message && <Banner {...message} icon={message.severity === "info" ? ScanEye : undefined} />}
       {hint && (
         <Banner
@@ -42,8 +48,8 @@ export function ScanResults({ scanner }: { scanner: Scanner }) {
         <Banner severity="info" icon={CloudOff} text={getContentErrorMessage(errorKind, i18n)} />
       )}
       {isLoading && !product && (
-        <View style={styles.loading}>
-          <Spinner />
+        <View style={isOverlay && styles.loading}>
+          {isOverlay && <Spinner />}
           <AppText variant="strong">{t("scan.loading")}</AppText>
         </View>
       )}
@@ -53,6 +59,12 @@ export function ScanResults({ scanner }: { scanner: Scanner }) {
 
 const styles = StyleSheet.create((theme) => ({
   results: { gap: theme.spacing.md, paddingTop: theme.spacing.sm, paddingBottom: theme.spacing.md },
+  divided: {
+    marginBottom: theme.spacing.lg,
+    paddingBottom: theme.spacing.lg,
+    borderBottomWidth: theme.sizes.controlBorder,
+    borderBottomColor: theme.colors.divider,
+  },
   loading: {
     flexDirection: "row",
     alignItems: "center",

@@ -20,6 +20,7 @@ it.each([
   [1, "m", "it", "circa 1 metro"],
   [0.5, "m", "es", "a unos 0,5 metros"],
   [0.5, "m", "nl", "ongeveer 0,5 meter"],
+  [0.5, "m", "pt", "cerca de 0,5 metros"],
   [2, "m", "pt", "cerca de 2 metros"],
 ])("words %d m in %s and %s as %s", (distanceM, units, language, expected) => {
   const distance = roundDistance(distanceM, units);
