@@ -1,5 +1,4 @@
 // Hermes lacks these APIs. The forced variants make Node and the browser run the phone's code.
-import "@formatjs/intl-getcanonicallocales/polyfill.js";
 import "@formatjs/intl-locale/polyfill.js";
 import "@formatjs/intl-pluralrules/polyfill-force.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
@@ -8,7 +7,8 @@ import "@formatjs/intl-pluralrules/locale-data/de.js";
 import "@formatjs/intl-pluralrules/locale-data/it.js";
 import "@formatjs/intl-pluralrules/locale-data/es.js";
 import "@formatjs/intl-pluralrules/locale-data/nl.js";
-import "@formatjs/intl-pluralrules/locale-data/pt.js";
+// The only Portuguese rules, so "pt" selects them. Those named "pt" are Brazilian: "0,5 metro".
+import "@formatjs/intl-pluralrules/locale-data/pt-PT.js";
 import "@formatjs/intl-relativetimeformat/polyfill-force.js";
 import "@formatjs/intl-relativetimeformat/locale-data/en.js";
 import "@formatjs/intl-relativetimeformat/locale-data/fr.js";
