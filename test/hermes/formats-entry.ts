@@ -1,0 +1,3 @@
+import "../../scripts/hermes/platform-date-format";
+
+export { formatSamples } from "./format-samples";
