@@ -1,6 +1,7 @@
+import { foldText } from "@/i18n/fold-text";
 import { type Language, LANGUAGES } from "@/i18n/language";
 import { TERM_LISTS } from "./term-lists";
-import { foldText, type Token } from "./tokenize";
+import type { Token } from "./tokenize";
 
 export interface DetectedLanguages {
   /** The term lists to apply. The earlier one decides a word that two of them have. */

@@ -1,8 +1,8 @@
+import { foldText } from "@/i18n/fold-text";
 import type { Language } from "@/i18n/language";
 import { ALLERGEN_KEYS, type AllergenKey } from "@/product/allergen";
 import type { AllergenTerms, MarkerTerms, TermList, TermPatterns } from "./term-list";
 import { TERM_LISTS } from "./term-lists";
-import { foldText } from "./tokenize";
 
 export interface AllergenMeaning {
   kind: "allergen";

@@ -1,3 +1,5 @@
+import { foldText } from "@/i18n/fold-text";
+
 export type PunctuationKind =
   | "comma"
   | "slash"
@@ -53,20 +55,6 @@ const WORD =
 const NUMBER = "\\d{1,2}[.,]\\d{1,2}(?!\\d)|\\d+";
 const SYMBOL = "\\r\\n|[-,;/:?=–—•·|()[\\]{}.!&+%✓✔✅☑✗✘❌❎✕✖☒×\\n\\r\\u2028]";
 const TOKEN_PATTERN = new RegExp(`${WORD}|${NUMBER}|${SYMBOL}`, "g");
-const NON_ASCII = /[\u0080-\uffff]/;
-const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200d\u2060]/g;
-
-/** Removes case, accents, ligatures and invisible characters. */
-export function foldText(text: string): string {
-  const lowerCase = text.toLowerCase();
-  if (!NON_ASCII.test(lowerCase)) return lowerCase;
-  return lowerCase
-    .normalize("NFKD")
-    .replace(ACCENTS_AND_INVISIBLES, "")
-    .replace(/ß/g, "ss")
-    .replace(/œ/g, "oe")
-    .replace(/æ/g, "ae");
-}
 
 /** A dash that touches the preceding word joins words; one after a space separates items. */
 function isHyphen(text: string, index: number): boolean {

@@ -1,3 +1,5 @@
+import { foldText } from "@/i18n/fold-text";
+
 export type JsonObject = Record<string, unknown>;
 
 export function isJsonObject(value: unknown): value is JsonObject {
@@ -15,10 +17,7 @@ const MAX_TERM_LENGTH = 200;
 
 /** Folds case, accents and separators: `Pack_Size`, `pack size` and `packSize` give `packsize`. */
 export function foldTerm(term: string): string {
-  const text = term.slice(0, MAX_TERM_LENGTH);
-  // `normalize` calls into the system's ICU, which costs more than the rest together.
-  const decomposedText = /[^ -~]/.test(text) ? text.normalize("NFKD") : text;
-  return decomposedText.toLowerCase().replace(/[^a-z0-9]+/g, "");
+  return foldText(term.slice(0, MAX_TERM_LENGTH)).replace(/[^a-z0-9]+/g, "");
 }
 
 /** Inverts `{ key: [spelling, ...] }` into a map from each folded spelling to its key. */

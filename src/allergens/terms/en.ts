@@ -24,7 +24,7 @@ export const ENGLISH_TERMS: TermList = {
         wafer, pretzel, pastry, filo, phyllo, brioche, croissant, bagel, muffin, scone, naan,
         pitta, pita, chapati, matz{o|ah}, baguette, ciabatta, focaccia, brownie, waffle, pancake,
         tempura, beer, =ale, lager, stout, shoyu, batter, battered, dumpling, sponge cake,
-        yorkshire pudding, crumpet, gnocchi, roux, digestive, ladyfinger`,
+        yorkshire pudding, crumpet, gnocchi, =roux, ladyfinger`,
     },
     crustaceans: {
       names: `*crustacea{|n|ns}*`,

@@ -26,8 +26,8 @@ export const DUTCH_TERMS: TermList = {
     },
     eggs: {
       names: `ei, eieren, kippenei{|eren}`,
-      sources: `eier*, *eieren, *{kippen|kippe|scharrel|heel|kwartel|eenden|uitloop|vol}ei*,
-        {kip|roer}ei, *eigeel*, *dooier*, ei{poeder|product|bestanddel|struif|lecithine}*, eiwit,
+      sources: `eier*, *eieren, *{kip|kippen|kippe|scharrel|heel|kwartel|eenden|uitloop|vol}ei*,
+        roerei, *eigeel*, *dooier*, ei{poeder|product|bestanddel|struif|lecithine}*, eiwit,
         eiwitpoeder, *eieiwit*, *lysozym*, *ovalbumine*, albumine, {scharrel|kippen}el`,
       foods: `*mayonaise*, omelet*`,
     },
