@@ -100,7 +100,8 @@ export function continueTrack(track: Track, sighting: Sighting): void {
 
 /** The marker search may find the marker of a code that this frame has so far seen as a plain QR. */
 export function addMarker(track: Track, sighting: Sighting): void {
-  if (track.sighting.kind === "marker" || getMatchDistance(track, sighting) === null) return;
+  const isUpgrade = track.sighting.kind === "plain" && sighting.kind === "marker";
+  if (!isUpgrade || getMatchDistance(track, sighting) === null) return;
   track.sighting = sighting;
   track.codeword ??= getCertainCodeword(sighting);
 }

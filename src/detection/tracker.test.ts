@@ -102,6 +102,15 @@ describe("tracking", () => {
     expect(frames.at(-1)).toMatchObject([{ rawPayload: null }]);
   });
 
+  it("keeps the same tracks on a shelf with more labels than it can follow", () => {
+    const labels = Array.from({ length: 36 }, (_, index) =>
+      placeLabel(20, { center: { x: 40 + 50 * (index % 9), y: 50 + 55 * Math.floor(index / 9) } }),
+    );
+    const frames = detectClip(Array.from({ length: 8 }, () => labels));
+    expect(frames.at(-1)).toHaveLength(20);
+    expect(getTrackIds(frames)).toHaveLength(20);
+  });
+
   it("does not reuse an identity after a reset", () => {
     const detector = createDetector();
     const before = detectClip([[placeLabel(30)]], detector);

@@ -32,7 +32,9 @@ export interface Tracker {
 }
 
 /** Following this many takes half of a frame's work. Beyond it, the nearest codes are kept. */
-const MAX_TRACK_COUNT = 24;
+const MAX_TRACK_COUNT = 20;
+/** On a shelf with more labels, equally distant ones would otherwise displace one another. */
+const CLEARLY_NEARER_RATIO = 1.2;
 /** After this many frames the prediction is no better than the search of the whole frame. */
 const MAX_LOCAL_SEARCH_FRAME_COUNT = 3;
 
@@ -82,6 +84,13 @@ export function createTracker(): Tracker {
     return getVisibleTracks().find((track) => isSamePosition(sighting, track.sighting));
   }
 
+  function hasRoomFor({ sideLengthPx }: Sighting): boolean {
+    const rivals = getVisibleTracks().filter(
+      ({ sighting }) => sighting.sideLengthPx * CLEARLY_NEARER_RATIO > sideLengthPx,
+    );
+    return rivals.length < MAX_TRACK_COUNT;
+  }
+
   function add(sightings: readonly Sighting[]): void {
     const matches = getMissingTracks().flatMap((track) =>
       sightings.flatMap((sighting) => {
@@ -94,8 +103,8 @@ export function createTracker(): Tracker {
     }
     for (const sighting of sightings) {
       const occupant = findOccupant(sighting);
-      if (occupant === undefined) tracks.push(createTrack(nextTrackId++, sighting));
-      else if (sighting.kind === "marker") addMarker(occupant, sighting);
+      if (occupant !== undefined) addMarker(occupant, sighting);
+      else if (hasRoomFor(sighting)) tracks.push(createTrack(nextTrackId++, sighting));
     }
   }
 

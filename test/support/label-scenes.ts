@@ -8,7 +8,7 @@ import { renderFrame } from "../../dev/simulation/render-frame";
 
 /** A quarter of 1080p in each direction, so that tests render quickly. */
 export const SMALL_CAMERA: CameraModel = { ...CAMERA_1080P, width: 480, height: 270 };
-export const FRAME_CENTER = { x: 240, y: 135 };
+const FRAME_CENTER = { x: 240, y: 135 };
 
 export const OATS_PAYLOAD = "https://ab.example/aqr/oats1?w=25&c=food";
 export const OATS_LABEL = createLabel({ payload: OATS_PAYLOAD, category: "food", widthMm: 25 });

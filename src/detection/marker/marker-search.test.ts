@@ -41,7 +41,7 @@ describe("marker search", () => {
   it.each([
     ["noise", createNoiseFrame],
     ["a dot grid", createDotGridFrame],
-  ])("stays within 5 %% of its budget on %s", (_, createFrame) => {
+  ])("overshoots its budget by less than a twentieth on %s", (_, createFrame) => {
     const budget = { remaining: 400_000 };
     expect(createMarkerSearch().search(createFrame(1920, 1080), [], budget)).toEqual([]);
     expect(budget.remaining).toBeGreaterThan(-20_000);
