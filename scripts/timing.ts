@@ -1,3 +1,5 @@
+import { getPercentile } from "./detector-benchmark/summary";
+
 /** The Hermes shell has no `performance`, and counts whole milliseconds. */
 function getTimeMs(): number {
   return typeof performance === "undefined" ? Date.now() : performance.now();
@@ -17,5 +19,5 @@ export async function measureMs(operation: () => unknown): Promise<number> {
 }
 
 export function getMedian(values: readonly number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+  return getPercentile(values, 50);
 }
