@@ -1,7 +1,7 @@
 import type { SampleLabelKey } from "../../samples/sample-catalog";
 
 export type PackShape = "box" | "carton" | "bottle" | "jar" | "tub";
-export type Emblem = keyof typeof EMBLEM_PATHS;
+type Emblem = keyof typeof EMBLEM_PATHS;
 
 export interface PackDesign {
   shape: PackShape;
