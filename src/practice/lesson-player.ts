@@ -1,6 +1,6 @@
 import type { i18n as I18n } from "i18next";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { FOCUS_DELAY_MS } from "@/components/ui/use-move-focus";
+import { FOCUS_DELAY_MS } from "@/components/ui/focus-delay";
 import type { CueTarget } from "@/feedback/cue";
 import type { Feedback } from "@/feedback/feedback";
 import type { Services } from "@/services/services";
@@ -16,7 +16,7 @@ export const FIRST_LESSON_DELAY_MS = FOCUS_DELAY_MS + 1000;
 /** Separates the cue from the explanation before it. */
 export const CUE_DELAY_MS = 400;
 
-export interface LessonState {
+interface LessonState {
   lessonIndex: number;
   isPlaying: boolean;
   /** The imagined code while a cue plays. */

@@ -10,14 +10,7 @@ import type { Target } from "./guidance/target";
 import type { Scene } from "./guidance/target-selector";
 import type { ScanStatus, TargetStatus } from "./scan-status";
 
-export type ScanState =
-  | "idle"
-  | "searching"
-  | "tracking"
-  | "locked"
-  | "loading"
-  | "ready"
-  | "error";
+type ScanState = "idle" | "searching" | "tracking" | "locked" | "loading" | "ready" | "error";
 
 /** What Scan shows. A field keeps its identity until its content changes. */
 export interface ScanView {

@@ -2,9 +2,7 @@ import { useCallback, useEffect, useRef, type RefObject } from "react";
 import type { HostInstance } from "react-native";
 import type { CancelTimer } from "@/services/clock";
 import { useServices } from "@/services/services-context";
-
-/** Screen readers choose their own focus when a transition ends, which overrides an earlier move. */
-export const FOCUS_DELAY_MS = 500;
+import { FOCUS_DELAY_MS } from "./focus-delay";
 
 export type ElementRef = RefObject<HostInstance | null>;
 

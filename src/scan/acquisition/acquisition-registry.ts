@@ -19,7 +19,7 @@ interface Entry {
 }
 
 /** The product that Open shows. */
-export interface OpenableProduct {
+interface OpenableProduct {
   acquisition: Acquisition;
   progress: ReadyProgress;
 }

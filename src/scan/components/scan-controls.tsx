@@ -63,20 +63,21 @@ export function TorchSwitch({ scanner, isOverlay }: ControlsProps) {
   if (!hasTorch || isPaused) return null;
   const buttonProps = {
     icon: isTorchOn ? Flashlight : FlashlightOff,
-    label: t(isTorchOn ? "scan.torchOn" : "scan.torch"),
-    accessibilityLabel: t("scan.torch"),
     onPress: scanner.toggleTorch,
   };
-  if (!isOverlay) return <Button {...buttonProps} role="switch" aria-checked={isTorchOn} />;
+  if (!isOverlay) {
+    // A pill has no fill, and in large text no icon, so its label states that the torch is on.
+    const label = t(isTorchOn ? "scan.torchOn" : "scan.torch");
+    return <Button {...buttonProps} label={label} role="switch" aria-checked={isTorchOn} />;
+  }
   return (
     <View style={styles.tile}>
-      <ToolbarButton {...buttonProps} isOn={isTorchOn} />
+      <ToolbarButton {...buttonProps} label={t("scan.torch")} isOn={isTorchOn} />
     </View>
   );
 }
 
-/** Wide enough for "Torch on", so that switching does not move the button. */
-const TILE_WIDTH = 88;
+const TILE_WIDTH = 76;
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: "row", marginHorizontal: -theme.spacing.md },

@@ -118,7 +118,7 @@ export function sortByDistance(tracks: readonly Track[]): Track[] {
 }
 
 /** Equal for packs of one product. An undecoded code could be any product, so it has its own. */
-export function getProductKey({ id, detection: { code } }: Track): string {
+function getProductKey({ id, detection: { code } }: Track): string {
   return code ? `${code.host}/${code.codeId}` : String(id);
 }
 

@@ -18,7 +18,7 @@ const CATEGORY_TIMEOUT_MS = 500;
 const BAND_SETTLING_MS = 300;
 
 /** The target, as far as speech is concerned. */
-export interface Guidance {
+interface Guidance {
   targetId: number;
   band: DistanceBand;
   status: TargetStatus;

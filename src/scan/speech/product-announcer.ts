@@ -1,6 +1,6 @@
 import type { i18n as I18n } from "i18next";
 import type { StoreApi } from "zustand/vanilla";
-import { FOCUS_DELAY_MS } from "@/components/ui/use-move-focus";
+import { FOCUS_DELAY_MS } from "@/components/ui/focus-delay";
 import type { Feedback } from "@/feedback/feedback";
 import { getContentErrorMessage } from "@/history/content-error-message";
 import type { History } from "@/history/history";
