@@ -6,8 +6,8 @@ test("only words longer than the line get soft hyphens", () => {
   expect(text.replaceAll("\u00ad", "-")).toBe("Ein-stel-lun-gen öffnen");
 });
 
-test("text in a language without patterns is unchanged", () => {
-  expect(insertBreakHints("Fullkornsrågmjöl", "sv", 8)).toBe("Fullkornsrågmjöl");
+test("a long word in a language without patterns can still wrap", () => {
+  expect(insertBreakHints("Fullkornsrågmjöl", "sv", 8)).toContain("\u00ad");
 });
 
 test("a host name wraps after its dots, without hyphens", () => {

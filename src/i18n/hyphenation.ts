@@ -18,6 +18,9 @@ const HYPHENATORS: Record<Language, (word: string) => string> = {
   pt: (word) => hyphenatePortuguese(word),
 };
 
+/** For other languages. Its patterns break at syllables, which reads better than at any letter. */
+const FALLBACK_LANGUAGE = "de";
+
 const WORD_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿŒœ]+/g;
 
 /** Longer letter sequences are not words, and would make hyphenation slow. */
@@ -32,11 +35,11 @@ const ZERO_WIDTH_SPACE = "\u200b";
  * address, after its punctuation.
  */
 export function insertBreakHints(text: string, languageTag: string, lineLength: number): string {
-  const language = findLanguage(languageTag);
+  const language = findLanguage(languageTag) ?? FALLBACK_LANGUAGE;
 
   function hyphenateWord(word: string): string {
     const needsHyphens = word.length > lineLength && word.length <= MAX_WORD_LENGTH;
-    return needsHyphens && language !== null ? HYPHENATORS[language](word) : word;
+    return needsHyphens ? HYPHENATORS[language](word) : word;
   }
 
   return text.replace(/\S+/g, (token) => {
