@@ -8,7 +8,7 @@ import { getSavedCode, resolveSavedCopy, type ScanRecord } from "@/history/scan-
 import type { DecodedCode } from "@/label-format/decoded-code";
 import type { Clock } from "@/services/clock";
 
-export type DetailsState =
+type DetailsState =
   | { status: "empty" }
   /** The entry is listed in History, but its saved copy is damaged. */
   | { status: "damaged"; code: DecodedCode; productName: string }

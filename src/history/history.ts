@@ -31,7 +31,7 @@ export function isRowFailure({ kind }: StorageFailure): boolean {
   return kind === "delete" || kind === "restore";
 }
 
-export interface HistoryStatus {
+interface HistoryStatus {
   /** The deletion that Undo would restore. */
   deletedRecord: ScanRecord | null;
   /** The latest failure, until it is dismissed or the same entry is written. */
