@@ -1,4 +1,4 @@
-import type { Clock } from "@/services/clock";
+import type { Clock } from "@/time/clock";
 
 interface Timer {
   dueMs: number;

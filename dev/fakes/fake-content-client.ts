@@ -1,7 +1,7 @@
 import type { ContentClient, ContentRequest } from "@/product/content-client";
 import { ContentError, type ContentErrorKind } from "@/product/content-error";
 import type { ProductInfo } from "@/product/product-info";
-import type { Clock } from "@/services/clock";
+import type { Clock } from "@/time/clock";
 import { SAMPLE_PRODUCTS } from "../samples/sample-catalog";
 import type { SampleProduct } from "../samples/sample-product";
 

@@ -1,4 +1,4 @@
-import { systemClock, type Clock } from "@/services/clock";
+import { systemClock, type Clock } from "@/time/clock";
 import { createFakeClock } from "../fakes/fake-clock";
 import { conditionsStore } from "./preview-store";
 

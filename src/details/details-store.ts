@@ -6,7 +6,7 @@ import { mergeChanges } from "@/history/product-changes";
 import type { ResolvedProduct } from "@/history/product-resolution";
 import { getSavedCode, resolveSavedCopy, type ScanRecord } from "@/history/scan-record";
 import type { DecodedCode } from "@/label-format/decoded-code";
-import type { Clock } from "@/services/clock";
+import type { Clock } from "@/time/clock";
 
 type DetailsState =
   | { status: "empty" }

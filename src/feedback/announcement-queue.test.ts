@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { createFakeClock } from "../../test/fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { createFakeOutputs } from "../../test/fakes/fake-outputs";
 import { createFakeSettings, createFakeSystem } from "../../test/fakes/fake-stores";
 import { ANNOUNCEMENT_INTERVAL_MS, createAnnouncementQueue } from "./announcement-queue";

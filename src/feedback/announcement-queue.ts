@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { CancelTimer } from "@/services/clock";
+import type { CancelTimer } from "@/time/clock";
 import type { Services, Utterance } from "@/services/services";
 import type { Settings } from "@/settings/settings";
 import type { Announcement, AnnouncementQueue, SpeechState } from "./announcement";

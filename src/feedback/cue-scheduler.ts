@@ -1,5 +1,5 @@
 import type { StoreApi } from "zustand/vanilla";
-import type { CancelTimer } from "@/services/clock";
+import type { CancelTimer } from "@/time/clock";
 import type { Services } from "@/services/services";
 import type { Settings } from "@/settings/settings";
 import type { SpeechState } from "./announcement";

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createFakeClock } from "../../test/fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { createFakeOutputs } from "../../test/fakes/fake-outputs";
 import { createFakeSettings, createFakeSystem } from "../../test/fakes/fake-stores";
 import { getTickCue, getTickIntervalMs } from "./cue";

@@ -1,6 +1,6 @@
 import type { DecodedCode } from "@/label-format/decoded-code";
 import type { ProductInfo } from "@/product/product-info";
-import type { Clock } from "@/services/clock";
+import type { Clock } from "@/time/clock";
 import { NO_CHANGES } from "./product-changes";
 import type { HistoryAcquisition, ResolvedProduct } from "./product-resolution";
 import type { RecordRepository, RecordUpdate, WriteResult } from "./record-repository";

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { createFeedback } from "@/feedback/feedback";
 import { createI18n } from "@/i18n/create-i18n";
-import { createFakeClock } from "../../test/fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { createFakeOutputs, FAKE_UTTERANCE_DURATION_MS } from "../../test/fakes/fake-outputs";
 import { createFakeSettings, createFakeSystem } from "../../test/fakes/fake-stores";
 import { createLessonPlayer, CUE_DELAY_MS, FIRST_LESSON_DELAY_MS } from "./lesson-player";

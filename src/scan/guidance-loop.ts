@@ -4,7 +4,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { createDetections, type Detection } from "@/detection/detection";
 import type { FrameResult } from "@/detection/detector";
 import type { Feedback } from "@/feedback/feedback";
-import type { CancelTimer, Clock } from "@/services/clock";
+import type { CancelTimer, Clock } from "@/time/clock";
 import type { Settings } from "@/settings/settings";
 import type { AcquisitionRegistry } from "./acquisition/acquisition-registry";
 import { isCameraActive, type CameraSession } from "./camera-session";

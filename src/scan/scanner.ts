@@ -7,7 +7,7 @@ import type { Announcement } from "@/feedback/announcement";
 import type { Feedback } from "@/feedback/feedback";
 import { joinSentences } from "@/feedback/join-sentences";
 import type { History } from "@/history/history";
-import type { CancelTimer } from "@/services/clock";
+import type { CancelTimer } from "@/time/clock";
 import type { Services, Utterance } from "@/services/services";
 import type { Settings } from "@/settings/settings";
 import { createAcquisitionRegistry } from "./acquisition/acquisition-registry";

@@ -3,7 +3,7 @@ import type { HostInstance } from "react-native";
 import type { StoreApi } from "zustand/vanilla";
 import type { FrameResult } from "@/detection/detector";
 import type { ContentClient } from "@/product/content-client";
-import type { Clock } from "./clock";
+import type { Clock } from "@/time/clock";
 
 export type CameraPermission = "undetermined" | "granted" | "denied";
 

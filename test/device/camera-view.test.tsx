@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { CAMERA_START_TIMEOUT_MS, CameraView } from "@/services/device/camera-view";
 import { createBlankCameraFrame } from "../fakes/fake-camera-frame";
-import { flushMicrotasks } from "../fakes/fake-clock";
+import { flushMicrotasks } from "../../dev/fakes/fake-clock";
 import { cameraNative, resetCameraNative } from "./fake-camera-native";
 
 jest.mock("react-native-nitro-modules", () => require("./fake-camera-native").fakeNitroModule);

@@ -1,4 +1,4 @@
-import type { Clock } from "@/services/clock";
+import type { Clock } from "@/time/clock";
 import type { HapticImpact, Services, TickCue, Utterance } from "@/services/services";
 
 export const FAKE_UTTERANCE_DURATION_MS = 500;

@@ -5,7 +5,7 @@ import { createI18n } from "@/i18n/create-i18n";
 import { ContentError, type ContentErrorKind } from "@/product/content-error";
 import type { ProductInfo } from "@/product/product-info";
 import type { Settings } from "@/settings/settings";
-import { createFakeClock } from "../fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { createFakeStorage } from "../fakes/fake-storage";
 import { createFakeSettings } from "../fakes/fake-stores";
 import { createCode, createProduct } from "./product-builders";

@@ -13,7 +13,7 @@ import { createFakeContentClient } from "../../dev/fakes/fake-content-client";
 import { createScriptedFrame, type ScriptedCode } from "../../dev/fakes/fake-detector";
 import { SAMPLE_LABELS } from "../../dev/samples/sample-catalog";
 import { createFakeCamera } from "../fakes/fake-camera";
-import { createFakeClock } from "../fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { createFakeOutputs } from "../fakes/fake-outputs";
 import { createFakeStorage } from "../fakes/fake-storage";
 import { createFakeSettings, createFakeSystem } from "../fakes/fake-stores";

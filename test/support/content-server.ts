@@ -5,7 +5,7 @@ import { onTestFinished } from "vitest";
 import type { Language } from "@/i18n/language";
 import { parsePayload } from "@/label-format/payload";
 import { createHttpContentClient } from "@/product/http-content-client";
-import { createFakeClock } from "../fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { toBodyText } from "./content-bodies";
 
 type Handler = (response: ServerResponse, url: URL, headers: IncomingHttpHeaders) => void;

@@ -9,7 +9,7 @@ import { serializeSettings, SETTINGS_STORAGE_KEY } from "@/settings/settings-sto
 import { createFakeContentClient } from "../../dev/fakes/fake-content-client";
 import { createScriptedFrame } from "../../dev/fakes/fake-detector";
 import { createFakeCamera } from "../fakes/fake-camera";
-import { createFakeClock } from "../fakes/fake-clock";
+import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { createFakeOutputs } from "../fakes/fake-outputs";
 import { createFakeStorage, type FakeStorage } from "../fakes/fake-storage";
 import { createFakeSystem } from "../fakes/fake-stores";

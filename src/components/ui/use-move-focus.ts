@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from "react";
 import type { HostInstance } from "react-native";
-import type { CancelTimer } from "@/services/clock";
+import type { CancelTimer } from "@/time/clock";
 import { useServices } from "@/services/services-context";
 import { FOCUS_DELAY_MS } from "./focus-delay";
 

@@ -5,7 +5,7 @@ import type { Feedback } from "@/feedback/feedback";
 import { getContentErrorMessage } from "@/history/content-error-message";
 import type { History } from "@/history/history";
 import { isAllergenMatch, type ProductNotice } from "@/history/product-notice";
-import type { CancelTimer } from "@/services/clock";
+import type { CancelTimer } from "@/time/clock";
 import type { Services, Utterance } from "@/services/services";
 import type { Settings } from "@/settings/settings";
 import type { Acquisition, ReadyProgress } from "../acquisition/acquisition";

@@ -1,6 +1,6 @@
 import type { AnnouncementQueue } from "@/feedback/announcement";
 import { ANNOUNCEMENT_INTERVAL_MS } from "@/feedback/announcement-queue";
-import type { Clock } from "@/services/clock";
+import type { Clock } from "@/time/clock";
 
 const TOPIC = "scan.statusLabel";
 

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { createAudioPlayer } from "expo-audio";
 import { beforeEach, expect, it, vi } from "vitest";
-import { createFakeClock, flushMicrotasks } from "../../../test/fakes/fake-clock";
+import { createFakeClock, flushMicrotasks } from "../../../dev/fakes/fake-clock";
 import { createCuePlayer, PRELOAD_DELAY_MS } from "./cue-player";
 
 vi.mock("expo-audio", () => ({ createAudioPlayer: vi.fn() }));

@@ -1,5 +1,5 @@
 import { createAudioPlayer, type AudioPlayer } from "expo-audio";
-import type { Clock } from "../clock";
+import type { Clock } from "@/time/clock";
 import type { CuePlayer, TickCue } from "../services";
 import { TICK_SOURCES, TONE_SOURCE } from "./cue-sources";
 import { createErrorLogger } from "./error-logger";

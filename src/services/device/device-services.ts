@@ -3,7 +3,7 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { fetch } from "expo/fetch";
 import { createHttpContentClient } from "@/product/http-content-client";
-import { systemClock as clock } from "../clock";
+import { systemClock as clock } from "@/time/clock";
 import type { Services } from "../services";
 import { configureAudioSession } from "./audio-session";
 import { createCameraPermission } from "./camera-permission";

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Platform } from "react-native";
 import { beforeEach, describe, expect, it, vi } from "vitest";
-import { createFakeClock, flushMicrotasks } from "../../../test/fakes/fake-clock";
+import { createFakeClock, flushMicrotasks } from "../../../dev/fakes/fake-clock";
 import { createScreenReader } from "./screen-reader";
 
 vi.mock("react-native", () => ({

@@ -1,5 +1,5 @@
 import { AccessibilityInfo, Platform, type HostInstance } from "react-native";
-import type { Clock } from "../clock";
+import type { Clock } from "@/time/clock";
 import type { ScreenReader } from "../services";
 
 /** TalkBack at its default rate, about 180 words a minute. */

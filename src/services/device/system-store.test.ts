@@ -1,7 +1,7 @@
 import { getLocales } from "expo-localization";
 import { Appearance } from "react-native";
 import { beforeEach, expect, it, vi } from "vitest";
-import { flushMicrotasks } from "../../../test/fakes/fake-clock";
+import { flushMicrotasks } from "../../../dev/fakes/fake-clock";
 import { createSystemStore } from "./system-store";
 
 const listeners = vi.hoisted(() => ({}));

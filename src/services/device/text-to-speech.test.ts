@@ -2,7 +2,7 @@ import * as Speech from "expo-speech";
 import { Platform } from "react-native";
 import { beforeEach, expect, it, vi } from "vitest";
 import { createStore } from "zustand/vanilla";
-import { flushMicrotasks } from "../../../test/fakes/fake-clock";
+import { flushMicrotasks } from "../../../dev/fakes/fake-clock";
 import { createTextToSpeech } from "./text-to-speech";
 
 vi.mock("react-native", () => ({ Platform: { OS: "android" } }));
