@@ -1,11 +1,15 @@
 import type { i18n as I18n } from "i18next";
+import { prepareAllergenIndexes } from "@/allergens/prepare-indexes";
 import { createDetailsStore, type DetailsStore } from "@/details/details-store";
 import { createFeedback, type Feedback } from "@/feedback/feedback";
 import { createHistory, type History } from "@/history/history";
 import { createI18n } from "@/i18n/create-i18n";
-import { selectSystemLanguage, type Language } from "@/i18n/language";
+import { LANGUAGES, selectSystemLanguage, type Language } from "@/i18n/language";
 import type { Services } from "@/services/services";
 import { createSettingsStore, type SettingsStore } from "@/settings/settings-store";
+
+/** Meant to fall after the first render and before the camera's first frame. */
+export const INDEX_PREPARATION_DELAY_MS = 200;
 
 /** The models that live as long as the app. */
 export interface AppModel {
@@ -48,6 +52,14 @@ function announceSaveFailures({ settings, feedback, i18n }: AppModel) {
   });
 }
 
+/** A short section such as "Gluten" shows no language, so its check needs the indexes of all. */
+function scheduleIndexPreparation({ services, settings }: AppModel) {
+  if (settings.values.getState().allergenAlerts.length === 0) return;
+  for (const language of LANGUAGES) {
+    services.clock.setTimer(() => prepareAllergenIndexes(language), INDEX_PREPARATION_DELAY_MS);
+  }
+}
+
 export function createAppModel(services: Services): AppModel {
   const settings = createSettingsStore(services);
   const i18n = createAppI18n(services, settings);
@@ -61,6 +73,6 @@ export function createAppModel(services: Services): AppModel {
   const details = createDetailsStore({ history, clock: services.clock });
   const model = { services, settings, i18n, feedback, history, details };
   announceSaveFailures(model);
-  void settings.load();
+  void settings.load().then(() => scheduleIndexPreparation(model));
   return model;
 }
