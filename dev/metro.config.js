@@ -5,5 +5,6 @@ const config = createMetroConfig(__dirname);
 config.watchFolders = ["src", "assets", "node_modules"].map((directory) =>
   path.resolve(__dirname, "..", directory),
 );
+config.resolver.assetExts.push("woff2");
 
 module.exports = config;

@@ -1,4 +1,5 @@
 import { registerApp } from "@/bootstrap/register-app";
+import { loadSystemFont } from "./load-system-font";
 import { advanceTime } from "./preview-clock";
 import { PreviewFrame } from "./preview-frame";
 import { conditionsStore, outputStore, setConditions } from "./preview-store";
@@ -6,6 +7,7 @@ import { scaleThemeFonts } from "./scale-theme-fonts";
 import { createPreviewServices } from "./services/preview-services";
 
 export function startPreview(): void {
+  loadSystemFont();
   window.packVoicePreview = { setConditions, advanceTime, getOutput: outputStore.getState };
   registerApp(createPreviewServices(), PreviewFrame);
   scaleThemeFonts(conditionsStore.getState().fontScale);

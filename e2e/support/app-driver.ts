@@ -50,6 +50,7 @@ export function createAppDriver(page: Page, language: Language) {
 
   async function waitForStart(): Promise<void> {
     await page.waitForFunction(() => "packVoicePreview" in window);
+    await page.evaluate(async () => void (await document.fonts.ready));
     await waitUntil("the splash screen to hide", async () => (await getOutput()).isSplashHidden);
     await advanceTime(POLL_INTERVAL_MS);
   }
