@@ -1,23 +1,13 @@
 import type { i18n as I18n } from "i18next";
+import { foldText } from "@/i18n/fold-text";
 import { CATEGORY_KEYS } from "@/label-format/category";
 import type { ScanRecord } from "./scan-record";
 
 /** Letters that Unicode does not decompose, and the apostrophe that phone keyboards type. */
-const SUBSTITUTIONS: Record<string, string> = {
-  ß: "ss",
-  æ: "ae",
-  œ: "oe",
-  ø: "o",
-  ł: "l",
-  "’": "'",
-};
+const SUBSTITUTIONS: Record<string, string> = { ø: "o", ł: "l", "’": "'" };
 
 function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[ßæœøł’]/g, (character) => SUBSTITUTIONS[character]);
+  return foldText(text).replace(/[øł’]/g, (character) => SUBSTITUTIONS[character]);
 }
 
 const searchTexts = new WeakMap<ScanRecord, string>();
