@@ -123,7 +123,7 @@ describe("Read all", () => {
       "en Ingredients",
       "fr Avoine",
       "de Allergene",
-      "de Keine Angaben zu Allergenen. Das bedeutet nicht allergenfrei.",
+      "de Keine Angaben zu Allergenen. Das bedeutet nicht, dass das Produkt allergenfrei ist.",
       "de Quelle: packs.example.com",
     ]);
   });

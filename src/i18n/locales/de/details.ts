@@ -14,11 +14,12 @@ export const details: typeof english = {
   source: "Quelle: {{host}}",
   matchedTerms: "Auf dem Etikett:",
   allergensTitle: "Allergene",
-  noAllergenInformation: "Keine Angaben zu Allergenen. Das bedeutet nicht allergenfrei.",
+  noAllergenInformation:
+    "Keine Angaben zu Allergenen. Das bedeutet nicht, dass das Produkt allergenfrei ist.",
   untitledSection: "Weitere Angaben",
   unreadableSection: "Dieser Abschnitt war nicht vollständig lesbar. Es können Angaben fehlen.",
-  empty: "Kein Produkt geöffnet. Scannen Sie einen Code oder wählen Sie eines im Verlauf.",
-  damaged: "Die gespeicherte Kopie ist beschädigt. Aktualisieren lädt sie neu.",
+  empty: "Kein Produkt geöffnet. Scannen Sie einen Code oder wählen Sie ein Produkt im Verlauf.",
+  damaged: "Die gespeicherte Kopie ist beschädigt. Wählen Sie Aktualisieren, um sie neu zu laden.",
   allergens: {
     contains: "Enthält {{allergens}}",
     may_contain: "Kann {{allergens}} enthalten",

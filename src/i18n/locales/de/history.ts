@@ -4,7 +4,7 @@ export const history: typeof english = {
   title: "Verlauf",
   empty: "Noch keine gescannten Produkte. Scannen Sie einen Code, um ihn hier zu speichern.",
   loading: "Verlauf wird geladen",
-  loadFailed: "Einige Einträge konnten nicht geladen werden. Sie sind weiter gespeichert.",
+  loadFailed: "Einige Einträge konnten nicht geladen werden. Sie sind weiterhin gespeichert.",
   off: "Der Verlauf ist aus. Neue Scans werden nicht gespeichert.",
   turnOn: "Einschalten",
   search: "Suchen",
@@ -31,9 +31,9 @@ export const history: typeof english = {
   cleared: "Verlauf gelöscht",
   unreadable: {
     notice_one:
-      "{{count}} Eintrag ist beschädigt oder braucht ein neueres PackVoice. Er bleibt, bis Sie ihn entfernen.",
+      "{{count}} Eintrag ist beschädigt oder braucht eine neuere Version von PackVoice. Er bleibt, bis Sie ihn entfernen.",
     notice_other:
-      "{{count}} Einträge sind beschädigt oder brauchen ein neueres PackVoice. Sie bleiben, bis Sie sie entfernen.",
+      "{{count}} Einträge sind beschädigt oder brauchen eine neuere Version von PackVoice. Sie bleiben, bis Sie sie entfernen.",
     remove: "Entfernen",
     question: "Nicht lesbare Einträge entfernen?",
     message:

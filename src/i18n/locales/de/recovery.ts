@@ -2,7 +2,7 @@ import type { recovery as english } from "../en/recovery";
 
 export const recovery: typeof english = {
   crash: {
-    title: "PackVoice wurde angehalten",
+    title: "PackVoice wurde beendet",
     text: "Ihr Verlauf und Ihre Einstellungen bleiben erhalten.",
     restart: "Neu starten",
   },

@@ -62,12 +62,12 @@ export const scan: typeof english = {
     },
     denied: {
       title: "Kein Zugriff auf die Kamera",
-      text: "PackVoice findet Codes mit der Kamera. Erlauben Sie das in den Einstellungen des Telefons. Der Verlauf geht auch ohne.",
+      text: "PackVoice braucht die Kamera, um Codes zu finden. Erlauben Sie den Zugriff in den Einstellungen des Telefons. Der Verlauf funktioniert auch ohne Kamera.",
       action: "Einstellungen öffnen",
     },
     unavailable: {
       title: "Kamera nicht verfügbar",
-      text: "Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut. Der Verlauf geht auch ohne.",
+      text: "Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut. Der Verlauf funktioniert auch ohne Kamera.",
       action: "Kamera neu starten",
     },
   },

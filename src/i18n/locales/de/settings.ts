@@ -13,7 +13,7 @@ export const settings: typeof english = {
   switches: {
     cueSound: {
       label: "Signaltöne",
-      description: "Wenn aus, führt Sie die Vibration",
+      description: "Ohne Ton führt Sie die Vibration",
     },
     haptics: {
       label: "Vibration",
@@ -55,23 +55,23 @@ export const settings: typeof english = {
   allergens: {
     title: "Allergenwarnungen",
     explanation:
-      "Sie hören diese direkt nach dem Produktnamen. Warnungen beruhen auf den Angaben des Herstellers. Keine Warnung heißt nicht allergenfrei.",
+      "Gewählte Allergene hören Sie direkt nach dem Produktnamen. Warnungen beruhen auf den Angaben des Herstellers. Auch ohne Warnung kann ein Produkt Allergene enthalten.",
   },
   practice: "Signale üben",
   replay: "Einführung wiederholen",
   about: {
     title: "Über PackVoice",
     privacy: {
-      title: "Keine Daten werden gesammelt",
+      title: "Es werden keine Daten erhoben",
       text: "PackVoice hat keine Konten, keine Nutzungsanalyse und keine Werbung. Verlauf, Notizen und Allergene bleiben auf diesem Telefon. Kamerabilder werden nie gespeichert oder gesendet.",
     },
     website: {
       title: "Was der Hersteller sieht",
-      text: "Die Produktdetails kommen von der Website des Herstellers, die im Code steht. Diese Website sieht Ihre Netzwerkadresse, das Produkt und Ihre Sprache.",
+      text: "Die Produktdetails kommen von der Hersteller-Website, die der Code nennt. Diese Website sieht Ihre Netzwerkadresse, das Produkt und Ihre Sprache.",
     },
     information: {
       title: "Produktangaben",
-      text: "PackVoice liest vor, was diese Website veröffentlicht, und kann es nicht prüfen. Wenn Ihre Gesundheit davon abhängt, fragen Sie in der Apotheke oder beim Hersteller.",
+      text: "PackVoice liest vor, was diese Website veröffentlicht, und kann die Richtigkeit nicht prüfen. Wenn Ihre Gesundheit davon abhängt, fragen Sie in der Apotheke oder beim Hersteller.",
     },
     version: "Version {{version}}",
   },

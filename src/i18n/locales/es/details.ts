@@ -6,7 +6,7 @@ export const details: typeof english = {
   stop: "Detener",
   sections: "Secciones",
   jumpTo: "Ir a una sección",
-  savedCopy: "Copia guardada del {{date}}",
+  savedCopy: "Copia guardada el {{date}}",
   shownIn: "Se muestra en {{language}}",
   shownInOtherLanguage: "Se muestra en otro idioma ({{language}})",
   otherHost:
@@ -18,15 +18,15 @@ export const details: typeof english = {
     "No hay información sobre alérgenos. Eso no significa que no los contenga.",
   untitledSection: "Más información",
   unreadableSection: "No se pudo leer toda esta sección. Puede faltar información.",
-  empty: "No hay ningún producto abierto. Escanea un código o elige uno en el historial.",
+  empty: "No hay ningún producto abierto. Escanea un código o elige un producto en el historial.",
   damaged: "La copia guardada está dañada. Actualiza para cargarla de nuevo.",
   allergens: {
     contains: "Contiene {{allergens}}",
     may_contain: "Puede contener {{allergens}}",
-    free_from: "Etiquetado sin {{allergens}}",
-    complete: "No se menciona: {{allergens}}",
+    free_from: "Según la etiqueta, sin {{allergens}}",
+    complete: "No hay mención de {{allergens}}",
     no_information: "No hay información sobre {{allergens}}",
-    unsupported_language: "No se pudo comprobar si contiene {{allergens}} en este idioma",
+    unsupported_language: "En este idioma no se pudo comprobar si contiene {{allergens}}",
     incomplete: "No se pudo comprobar si contiene {{allergens}}. Parte de la etiqueta es ilegible",
   },
   packDates: {

@@ -38,7 +38,7 @@ export const history: typeof english = {
     question: "¿Quitar las entradas ilegibles?",
     message:
       "También se quitarán sus notas. Las demás entradas se conservan. No se puede deshacer.",
-    removed: "Entradas ilegibles quitadas",
+    removed: "Se quitaron las entradas ilegibles",
   },
   failure: {
     save: "No se pudo guardar en el historial. Libera espacio en el teléfono y vuelve a intentarlo.",
@@ -49,7 +49,7 @@ export const history: typeof english = {
     clear: "No se pudieron quitar algunas entradas del historial.",
   },
   contentError: {
-    noConnection: "Sin conexión. Los detalles del producto necesitan Internet",
+    noConnection: "Sin conexión. Los detalles del producto requieren internet",
     not_found: "El sitio del fabricante no tiene detalles de este producto",
     server_error: "El sitio del fabricante tiene un fallo",
     too_many_requests: "El sitio del fabricante redirige demasiadas veces",

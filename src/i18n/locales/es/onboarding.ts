@@ -6,7 +6,7 @@ export const onboarding: typeof english = {
   skip: "Omitir",
   label: {
     title: "Encuentra envases por su código",
-    text: "Un código accesible es un código QR con un marco de puntos y rayas. PackVoice encuentra ese marco a unos dos metros. Los códigos QR de producto sin marco funcionan de cerca.",
+    text: "Un código accesible es un código QR con un marco de puntos y rayas. PackVoice encuentra ese marco a unos dos metros. Sin ese marco, el código QR de un producto se lee de cerca.",
   },
   sweep: {
     title: "Muévelo despacio",
@@ -25,7 +25,7 @@ export const onboarding: typeof english = {
     text: "Cada producto que abres se guarda en el historial, solo en este teléfono. Puedes volver a leerlo en casa, incluso sin internet.",
   },
   permission: {
-    title: "Permite la cámara",
+    title: "Permite usar la cámara",
     text: "PackVoice necesita la cámara para encontrar códigos en los envases. Las imágenes se quedan en tu teléfono y nunca se guardan ni se envían.",
     request: "Continuar",
   },

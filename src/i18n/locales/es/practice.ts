@@ -34,7 +34,7 @@ export const practice: typeof english = {
       text: "Tres vibraciones rápidas indican que se ha leído el producto. Después oyes su nombre y puedes abrir los detalles.",
     },
     allergen: {
-      title: "Aviso de alérgenos",
+      title: "Alerta de alérgenos",
       text: "Cinco vibraciones fuertes indican que el producto contiene, o puede contener, un alérgeno que elegiste en Ajustes.",
     },
   },

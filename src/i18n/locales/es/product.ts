@@ -51,7 +51,7 @@ export const product: typeof english = {
     pork: "cerdo",
     "chicken meat": "pollo",
   },
-  recalled: "El fabricante ha retirado este producto del mercado.",
+  recalled: "El fabricante ha emitido una alerta de retirada de este producto.",
   yes: "Sí",
   no: "No",
   amountsPer: "Valores por",

@@ -12,7 +12,7 @@ export const recovery: typeof english = {
     scan: "Escanear un código",
   },
   settings: {
-    title: "No se han podido leer los ajustes",
+    title: "No se pudieron leer los ajustes",
     text: "Si continúas, las alertas de alérgenos y el historial quedan desactivados hasta que los actives en Ajustes.",
     continue: "Continuar",
   },

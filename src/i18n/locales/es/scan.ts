@@ -62,7 +62,7 @@ export const scan: typeof english = {
     },
     denied: {
       title: "El acceso a la cámara está desactivado",
-      text: "PackVoice necesita la cámara para encontrar códigos en los envases. Permítela en los ajustes del teléfono. El historial funciona sin ella.",
+      text: "PackVoice necesita la cámara para encontrar códigos en los envases. Permite el acceso en los ajustes del teléfono. El historial funciona sin ella.",
       action: "Abrir Ajustes",
     },
     unavailable: {

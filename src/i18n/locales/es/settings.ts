@@ -2,7 +2,7 @@ import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
   title: "Ajustes",
-  saveFailed: "No se han podido guardar los ajustes. Los cambios duran hasta que se cierre la app.",
+  saveFailed: "No se pudieron guardar los ajustes. Los cambios duran hasta que se cierre la app.",
   sections: {
     products: "Productos",
     guidance: "Orientación",
@@ -54,7 +54,7 @@ export const settings: typeof english = {
   allergens: {
     title: "Alertas de alérgenos",
     explanation:
-      "Los oirás justo después del nombre del producto. Las alertas dependen de la información del fabricante: que no haya alerta no significa sin alérgenos.",
+      "Oirás los alérgenos elegidos justo después del nombre del producto. Las alertas dependen de la información del fabricante. Aunque no haya alerta, un producto puede contener alérgenos.",
   },
   practice: "Practicar con los sonidos",
   replay: "Repetir la introducción",
@@ -62,7 +62,7 @@ export const settings: typeof english = {
     title: "Acerca de PackVoice",
     privacy: {
       title: "No se recogen datos",
-      text: "PackVoice no tiene cuentas, analítica ni anuncios. Tu historial, tus notas y tus alérgenos se quedan en este teléfono. Las imágenes nunca se guardan ni se envían.",
+      text: "PackVoice no tiene cuentas, analítica ni anuncios. Tu historial, tus notas y tus alérgenos se quedan en este teléfono. Las imágenes de la cámara nunca se guardan ni se envían.",
     },
     website: {
       title: "Qué ve el fabricante",

@@ -8,7 +8,8 @@ export const practice: typeof english = {
   next: "Suivant",
   previous: "Précédent",
   done: "Terminer",
-  soundOff: "Les sons de guidage sont désactivés : les bips sont remplacés par des vibrations.",
+  soundOff:
+    "Les sons de guidage sont désactivés\u00a0: les bips sont remplacés par des vibrations.",
   allOff:
     "Les sons de guidage et les vibrations sont désactivés. Activez l’un des deux dans les réglages pour essayer.",
   hapticsOff: "Les vibrations sont désactivées. Activez-les dans les réglages pour essayer.",
@@ -23,7 +24,7 @@ export const practice: typeof english = {
     },
     distance: {
       title: "Plus rapide, plus proche",
-      text: "Les bips s’accélèrent quand vous approchez de l’emballage.",
+      text: "Les bips accélèrent quand vous approchez de l’emballage.",
     },
     tone: {
       title: "Le son continu",

@@ -13,7 +13,7 @@ export const recovery: typeof english = {
   },
   settings: {
     title: "Impossible de lire les réglages",
-    text: "Si vous continuez, les alertes allergènes et l’historique restent désactivés jusqu’à ce que vous les activiez dans Réglages.",
+    text: "Si vous continuez, les alertes allergènes et l’historique restent désactivés jusqu’à ce que vous les activiez dans les réglages.",
     continue: "Continuer",
   },
 };

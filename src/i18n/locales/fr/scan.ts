@@ -26,7 +26,7 @@ export const scan: typeof english = {
   hint: {
     sweep: "Pas encore de code. Balayez lentement ou tournez l’emballage.",
     darkWithTorch: "Trop sombre. Allumez la lampe.",
-    dark: "Trop sombre. Dégagez la caméra ou cherchez plus de lumière.",
+    dark: "Trop sombre. Dégagez la caméra ou cherchez de la lumière.",
   },
   aim: "Pointez la caméra vers un emballage",
   cameraOff: "La caméra est éteinte",
@@ -62,7 +62,7 @@ export const scan: typeof english = {
     },
     denied: {
       title: "L’accès à la caméra est désactivé",
-      text: "PackVoice a besoin de la caméra pour trouver les codes sur les emballages. Autorisez-la dans les réglages du téléphone. L’historique fonctionne sans elle.",
+      text: "PackVoice a besoin de la caméra pour trouver les codes sur les emballages. Activez Appareil photo dans les réglages du téléphone. L’historique fonctionne sans caméra.",
       action: "Ouvrir les réglages",
     },
     unavailable: {

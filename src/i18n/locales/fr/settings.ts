@@ -55,7 +55,7 @@ export const settings: typeof english = {
   allergens: {
     title: "Alertes allergènes",
     explanation:
-      "Ils sont annoncés juste après le nom du produit. Les alertes reposent sur les informations du fabricant : l’absence d’alerte ne signifie pas sans allergène.",
+      "Les allergènes choisis sont annoncés juste après le nom du produit. Les alertes reposent sur les informations du fabricant. Même sans alerte, un produit peut contenir des allergènes.",
   },
   practice: "S’entraîner avec les sons",
   replay: "Revoir l’introduction",
@@ -63,7 +63,7 @@ export const settings: typeof english = {
     title: "À propos de PackVoice",
     privacy: {
       title: "Aucune donnée collectée",
-      text: "PackVoice n’a ni compte, ni mesure d’audience, ni publicité. Votre historique, vos notes et vos allergènes restent sur ce téléphone. Les images ne sont jamais enregistrées ni envoyées.",
+      text: "PackVoice n’a ni compte, ni mesure d’audience, ni publicité. Votre historique, vos notes et vos allergènes restent sur ce téléphone. Les images de la caméra ne sont jamais enregistrées ni envoyées.",
     },
     website: {
       title: "Ce que voit le fabricant",

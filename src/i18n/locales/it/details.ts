@@ -6,7 +6,7 @@ export const details: typeof english = {
   stop: "Ferma",
   sections: "Sezioni",
   jumpTo: "Vai alla sezione",
-  savedCopy: "Copia salvata del {{date}}",
+  savedCopy: "Copia salvata il giorno {{date}}",
   shownIn: "Mostrato in {{language}}",
   shownInOtherLanguage: "Mostrato in un’altra lingua ({{language}})",
   otherHost:
@@ -15,31 +15,32 @@ export const details: typeof english = {
   matchedTerms: "In etichetta:",
   allergensTitle: "Allergeni",
   noAllergenInformation:
-    "Nessuna informazione fornita sugli allergeni. Non significa che sia privo di allergeni.",
+    "Nessuna informazione fornita sugli allergeni. Questo non significa che il prodotto ne sia privo.",
   untitledSection: "Altre informazioni",
-  unreadableSection:
-    "Questa sezione non è stata letta per intero. Potrebbero mancare informazioni.",
-  empty: "Nessun prodotto aperto. Scansiona un codice o scegline uno nella cronologia.",
+  unreadableSection: "Impossibile leggere tutta questa sezione. Potrebbero mancare informazioni.",
+  empty: "Nessun prodotto aperto. Scansiona un codice o scegli un prodotto nella cronologia.",
   damaged: "La copia salvata è danneggiata. Aggiorna per ricaricarla.",
   allergens: {
     contains: "Contiene {{allergens}}",
     may_contain: "Può contenere {{allergens}}",
-    free_from: "Etichettato senza {{allergens}}",
-    complete: "Non menzionato: {{allergens}}",
+    free_from: "Secondo l’etichetta, senza {{allergens}}",
+    complete: "Nessuna menzione di {{allergens}}",
     no_information: "Nessuna informazione su {{allergens}}",
-    unsupported_language: "Impossibile controllare {{allergens}} in questa lingua",
-    incomplete: "Impossibile controllare {{allergens}}. Parte dell’etichetta non è leggibile",
+    unsupported_language: "In questa lingua è impossibile controllare se contiene {{allergens}}",
+    incomplete:
+      "Impossibile controllare se contiene {{allergens}}. Parte dell’etichetta non è leggibile",
   },
   packDates: {
     scan: {
-      use_by: "Da consumare entro il {{date}}",
-      use_by_passed: "Scaduto il {{date}}",
-      best_before: "Da consumarsi preferibilmente entro il {{date}}",
+      use_by: "Da consumare entro il giorno {{date}}",
+      use_by_passed: "Scaduto il giorno {{date}}",
+      best_before: "Da consumarsi preferibilmente entro il giorno {{date}}",
     },
     history: {
-      use_by: "Ultima confezione scansionata: da consumare entro il {{date}}",
-      use_by_passed: "Ultima confezione scansionata: scaduto il {{date}}",
-      best_before: "Ultima confezione scansionata: da consumarsi preferibilmente entro il {{date}}",
+      use_by: "Ultima confezione scansionata: da consumare entro il giorno {{date}}",
+      use_by_passed: "Ultima confezione scansionata: scaduta il giorno {{date}}",
+      best_before:
+        "Ultima confezione scansionata: da consumarsi preferibilmente entro il giorno {{date}}",
     },
   },
   changed: {

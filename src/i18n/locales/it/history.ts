@@ -50,7 +50,7 @@ export const history: typeof english = {
   contentError: {
     noConnection: "Nessuna connessione. I dettagli del prodotto richiedono Internet",
     not_found: "Il sito del produttore non ha dettagli per questo prodotto",
-    server_error: "Il sito del produttore ha un guasto",
+    server_error: "Il sito del produttore ha un problema",
     too_many_requests: "Il sito del produttore reindirizza troppe volte",
     unsafe_url: "Il sito porta a un indirizzo che PackVoice non apre",
     web_page:

@@ -6,10 +6,10 @@ export const onboarding: typeof english = {
   skip: "Salta",
   label: {
     title: "Trova i prodotti dal codice",
-    text: "Un codice accessibile è un codice QR in una cornice di punti e linee. PackVoice trova la cornice da circa due metri. I codici QR dei prodotti senza cornice funzionano da vicino.",
+    text: "Un codice accessibile è un codice QR in una cornice di punti e linee. PackVoice trova la cornice da circa due metri. Senza cornice, il codice QR di un prodotto si legge da vicino.",
   },
   sweep: {
-    title: "Muovi lentamente",
+    title: "Muovilo lentamente",
     text: "Tieni il telefono in verticale, con il retro verso lo scaffale. Muovilo lentamente da un lato all’altro. Quando trova un codice, senti il tipo di prodotto e la distanza.",
   },
   cues: {
@@ -18,14 +18,14 @@ export const onboarding: typeof english = {
   },
   details: {
     title: "Ascolta tutta l’etichetta",
-    text: "Quando senti il nome del prodotto, scegli Apri per ingredienti, allergeni e istruzioni. Per ricevere subito un avviso su un allergene, sceglilo in Impostazioni.",
+    text: "Quando senti il nome del prodotto, scegli Apri per ingredienti, allergeni e istruzioni. Per ricevere subito un avviso su un allergene, sceglilo nelle impostazioni.",
   },
   history: {
     title: "Ritrovalo nella cronologia",
     text: "Ogni prodotto che apri viene salvato nella cronologia, solo su questo telefono. Puoi rileggerlo a casa, anche senza Internet.",
   },
   permission: {
-    title: "Consenti la fotocamera",
+    title: "Autorizza la fotocamera",
     text: "PackVoice ha bisogno della fotocamera per trovare i codici sulle confezioni. Le immagini restano sul telefono e non vengono mai salvate né inviate.",
     request: "Continua",
   },

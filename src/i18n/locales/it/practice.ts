@@ -18,7 +18,7 @@ export const practice: typeof english = {
     },
     aim: {
       title: "Più acuto, più centrato",
-      text: "Il tono sale quando il codice si avvicina al centro. Ruota il telefono finché i bip sono più acuti.",
+      text: "Il tono sale quando il codice si avvicina al centro. Ruota il telefono fino a sentire i bip più acuti.",
     },
     distance: {
       title: "Più veloce, più vicino",
@@ -33,7 +33,7 @@ export const practice: typeof english = {
       text: "Tre vibrazioni rapide indicano che il prodotto è stato letto. Poi senti il nome e puoi aprire i dettagli.",
     },
     allergen: {
-      title: "Avviso allergeni",
+      title: "Avviso sugli allergeni",
       text: "Cinque vibrazioni forti indicano che il prodotto contiene, o può contenere, un allergene che hai scelto nelle impostazioni.",
     },
   },

@@ -13,7 +13,7 @@ export const recovery: typeof english = {
   },
   settings: {
     title: "Impossibile leggere le impostazioni",
-    text: "Se continui, gli avvisi sugli allergeni e la cronologia restano disattivati finché non li attivi in Impostazioni.",
+    text: "Se continui, gli avvisi sugli allergeni e la cronologia restano disattivati finché non li attivi nelle impostazioni.",
     continue: "Continua",
   },
 };

@@ -26,14 +26,14 @@ export const scan: typeof english = {
   hint: {
     sweep: "Ancora nessun codice. Muovi piano il telefono o gira la confezione.",
     darkWithTorch: "Troppo buio. Accendi la torcia.",
-    dark: "Troppo buio. Scopri la fotocamera o cerca più luce.",
+    dark: "Troppo buio. Libera l’obiettivo o cerca più luce.",
   },
   aim: "Inquadra una confezione",
   cameraOff: "La fotocamera è spenta",
   unknownCategory: "Prodotto",
   codeCount: "{{count}} codici in vista",
-  moreCodes_one: "{{count}} altro codice",
-  moreCodes_other: "Altri {{count}} codici",
+  moreCodes_one: "{{count}} codice in più",
+  moreCodes_other: "{{count}} codici in più",
   noCodes: "Nessun codice in vista",
   noOtherCode: "Nessun altro codice in vista",
   loading: "Caricamento dei dettagli",
@@ -58,11 +58,11 @@ export const scan: typeof english = {
     undetermined: {
       title: "Per scansionare serve la fotocamera",
       text: "PackVoice usa la fotocamera per trovare i codici sulle confezioni. Nessuna immagine viene salvata o inviata.",
-      action: "Consenti fotocamera",
+      action: "Consenti l’accesso",
     },
     denied: {
       title: "L’accesso alla fotocamera è disattivato",
-      text: "PackVoice ha bisogno della fotocamera per trovare i codici sulle confezioni. Consentila nelle impostazioni del telefono. La cronologia funziona anche senza.",
+      text: "PackVoice ha bisogno della fotocamera per trovare i codici sulle confezioni. Consenti l’accesso nelle impostazioni del telefono. La cronologia funziona anche senza.",
       action: "Apri Impostazioni",
     },
     unavailable: {

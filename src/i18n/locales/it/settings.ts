@@ -6,7 +6,7 @@ export const settings: typeof english = {
     "Impossibile salvare le impostazioni. Le modifiche valgono fino alla chiusura dell’app.",
   sections: {
     products: "Prodotti",
-    guidance: "Guida",
+    guidance: "Orientamento",
     presentation: "Voce e schermo",
     help: "Aiuto",
   },
@@ -21,7 +21,7 @@ export const settings: typeof english = {
     },
     spokenDirections: {
       label: "Indicazioni vocali",
-      description: "Dice sinistra, destra, su e giù",
+      description: "Dice sinistra, destra, alto e basso",
     },
     autoOpen: {
       label: "Apertura automatica",
@@ -55,7 +55,7 @@ export const settings: typeof english = {
   allergens: {
     title: "Avvisi sugli allergeni",
     explanation:
-      "Li senti subito dopo il nome del prodotto. Gli avvisi si basano sulle informazioni del produttore: nessun avviso non significa senza allergeni.",
+      "Senti gli allergeni scelti subito dopo il nome del prodotto. Gli avvisi si basano sulle informazioni del produttore. Anche senza avvisi, un prodotto può contenere allergeni.",
   },
   practice: "Esercitati con i suoni",
   replay: "Rivedi l’introduzione",
@@ -63,7 +63,7 @@ export const settings: typeof english = {
     title: "Informazioni su PackVoice",
     privacy: {
       title: "Nessun dato raccolto",
-      text: "PackVoice non ha account, statistiche né pubblicità. Cronologia, note e allergeni restano su questo telefono. Le immagini non vengono mai salvate né inviate.",
+      text: "PackVoice non ha account, statistiche né pubblicità. Cronologia, note e allergeni restano su questo telefono. Le immagini della fotocamera non vengono mai salvate né inviate.",
     },
     website: {
       title: "Cosa vede il produttore",

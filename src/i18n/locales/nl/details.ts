@@ -14,11 +14,12 @@ export const details: typeof english = {
   source: "Bron: {{host}}",
   matchedTerms: "Op het etiket:",
   allergensTitle: "Allergenen",
-  noAllergenInformation: "Geen allergeneninformatie opgegeven. Dat betekent niet allergeenvrij.",
+  noAllergenInformation:
+    "Geen allergeneninformatie opgegeven. Dat betekent niet dat het product allergeenvrij is.",
   untitledSection: "Meer informatie",
   unreadableSection: "Dit onderdeel was niet volledig te lezen. Er kan informatie ontbreken.",
-  empty: "Er is geen product geopend. Scan een code of kies er een in Geschiedenis.",
-  damaged: "De opgeslagen kopie is beschadigd. Vernieuw om die opnieuw te laden.",
+  empty: "Er is geen product geopend. Scan een code of kies een product in Geschiedenis.",
+  damaged: "De opgeslagen kopie is beschadigd. Kies Vernieuwen om die opnieuw te laden.",
   allergens: {
     contains: "Bevat {{allergens}}",
     may_contain: "Kan {{allergens}} bevatten",

@@ -31,9 +31,9 @@ export const history: typeof english = {
   cleared: "Geschiedenis gewist",
   unreadable: {
     notice_one:
-      "{{count}} item is beschadigd of vereist een nieuwere PackVoice. Het blijft bewaard tot je het verwijdert.",
+      "{{count}} item is beschadigd of vereist een nieuwere versie van PackVoice. Het blijft bewaard tot je het verwijdert.",
     notice_other:
-      "{{count}} items zijn beschadigd of vereisen een nieuwere PackVoice. Ze blijven bewaard tot je ze verwijdert.",
+      "{{count}} items zijn beschadigd of vereisen een nieuwere versie van PackVoice. Ze blijven bewaard tot je ze verwijdert.",
     remove: "Verwijderen",
     question: "Onleesbare items verwijderen?",
     message:

@@ -5,8 +5,8 @@ export const onboarding: typeof english = {
   next: "Volgende",
   skip: "Overslaan",
   label: {
-    title: "Vind verpakkingen aan hun code",
-    text: "Een toegankelijke code is een QR-code in een rand van stippen en strepen. PackVoice vindt die rand vanaf ongeveer twee meter. QR-codes van producten zonder rand werken van dichtbij.",
+    title: "Vind verpakkingen via hun code",
+    text: "Een toegankelijke code is een QR-code in een rand van stippen en strepen. PackVoice vindt die rand tot op ongeveer twee meter. Zonder die rand werkt de QR-code van een product van dichtbij.",
   },
   sweep: {
     title: "Beweeg langzaam",
@@ -14,10 +14,10 @@ export const onboarding: typeof english = {
   },
   cues: {
     title: "Volg de tikken",
-    text: "De tikken worden sneller als je dichterbij komt, en hoger als de code het midden nadert. Met een koptelefoon komen ze van de kant van de code. Een aanhoudende toon betekent dat hij recht voor je is.",
+    text: "De tikken worden sneller als je dichterbij komt, en hoger als de code het midden nadert. Met een koptelefoon komen ze van de kant van de code. Een aanhoudende toon betekent dat de code recht voor je is.",
   },
   details: {
-    title: "Hoor het hele etiket",
+    title: "Beluister het hele etiket",
     text: "Hoor je de naam van het product, kies dan Openen voor ingrediënten, allergenen en gebruik. Wil je meteen een waarschuwing voor een allergeen, kies het dan in Instellingen.",
   },
   history: {

@@ -4,10 +4,10 @@ export const practice: typeof english = {
   title: "Oefenen",
   step: "Stap {{number}} van {{total}}",
   play: "Opnieuw afspelen",
-  stop: "Stop",
+  stop: "Stoppen",
   next: "Volgende",
   previous: "Vorige",
-  done: "Klaar",
+  done: "Gereed",
   soundOff: "De geluidssignalen staan uit, dus je voelt de tikken als trillingen.",
   allOff:
     "Geluidssignalen en trillen staan uit. Zet er een aan in Instellingen om dit te proberen.",
@@ -34,7 +34,7 @@ export const practice: typeof english = {
       text: "Drie snelle trillingen betekenen dat het product is gelezen. Daarna hoor je de naam en kun je de details openen.",
     },
     allergen: {
-      title: "Allergenenmelding",
+      title: "Allergenenwaarschuwing",
       text: "Vijf sterke trillingen betekenen dat het product een allergeen bevat, of kan bevatten, dat je in Instellingen hebt gekozen.",
     },
   },

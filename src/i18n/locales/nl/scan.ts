@@ -62,12 +62,12 @@ export const scan: typeof english = {
     },
     denied: {
       title: "Cameratoegang staat uit",
-      text: "PackVoice heeft de camera nodig om codes op verpakkingen te vinden. Sta dit toe in de instellingen van je telefoon. De geschiedenis werkt ook zonder.",
+      text: "PackVoice heeft de camera nodig om codes op verpakkingen te vinden. Sta dit toe in de instellingen van je telefoon. Geschiedenis werkt ook zonder camera.",
       action: "Instellingen openen",
     },
     unavailable: {
       title: "Camera niet beschikbaar",
-      text: "Sluit andere apps die de camera gebruiken en probeer het opnieuw. De geschiedenis werkt ook zonder.",
+      text: "Sluit andere apps die de camera gebruiken en probeer het opnieuw. Geschiedenis werkt ook zonder camera.",
       action: "Camera herstarten",
     },
   },

@@ -20,7 +20,7 @@ export const settings: typeof english = {
     },
     spokenDirections: {
       label: "Gesproken richtingen",
-      description: "Zeg links, rechts, omhoog en omlaag",
+      description: "Zeg links, rechts, boven en onder",
     },
     autoOpen: {
       label: "Details automatisch openen",
@@ -54,7 +54,7 @@ export const settings: typeof english = {
   allergens: {
     title: "Allergenenwaarschuwingen",
     explanation:
-      "Je hoort deze direct na de productnaam. Waarschuwingen steunen op informatie van de fabrikant. Geen waarschuwing betekent niet allergeenvrij.",
+      "Je hoort de gekozen allergenen direct na de productnaam. Waarschuwingen zijn gebaseerd op informatie van de fabrikant. Ook zonder waarschuwing kan een product allergenen bevatten.",
   },
   practice: "Oefenen met de signalen",
   replay: "Introductie herhalen",
@@ -70,7 +70,7 @@ export const settings: typeof english = {
     },
     information: {
       title: "Productinformatie",
-      text: "PackVoice leest voor wat die website publiceert en kan dat niet controleren. Hangt je gezondheid ervan af, vraag het dan aan een apotheker of de fabrikant.",
+      text: "PackVoice leest voor wat die website publiceert en kan niet controleren of het klopt. Hangt je gezondheid ervan af, vraag het dan aan een apotheker of de fabrikant.",
     },
     version: "Versie {{version}}",
   },

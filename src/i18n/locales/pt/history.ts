@@ -41,11 +41,11 @@ export const history: typeof english = {
     removed: "Entradas ilegíveis removidas",
   },
   failure: {
-    save: "Não foi possível guardar no histórico. Liberte espaço no telemóvel e tente de novo.",
+    save: "Não foi possível guardar no histórico. Liberte espaço no telemóvel e tente novamente.",
     blocked:
       "Não guardado. O histórico tem uma entrada ilegível deste produto. Remova-a e leia o código de novo.",
-    delete: "Não foi possível apagar a entrada. Tente de novo.",
-    restore: "Não foi possível repor a entrada. Tente de novo.",
+    delete: "Não foi possível apagar a entrada. Tente novamente.",
+    restore: "Não foi possível repor a entrada. Tente novamente.",
     clear: "Não foi possível remover algumas entradas do histórico.",
   },
   contentError: {

@@ -6,7 +6,7 @@ export const onboarding: typeof english = {
   skip: "Saltar",
   label: {
     title: "Encontre embalagens pelo código",
-    text: "Um código acessível é um código QR numa moldura de pontos e traços. O PackVoice encontra essa moldura a cerca de dois metros. Os códigos QR de produtos sem moldura funcionam ao perto.",
+    text: "Um código acessível é um código QR numa moldura de pontos e traços. O PackVoice encontra essa moldura a cerca de dois metros. Sem essa moldura, o código QR de um produto lê-se de perto.",
   },
   sweep: {
     title: "Mova devagar",
@@ -22,10 +22,10 @@ export const onboarding: typeof english = {
   },
   history: {
     title: "Reencontre-o no histórico",
-    text: "Cada produto que abre fica guardado no histórico, apenas neste telemóvel. Pode voltar a lê-lo em casa, mesmo sem internet.",
+    text: "Cada produto que abre fica guardado no histórico, apenas neste telemóvel. Pode voltar a lê-lo em casa, mesmo sem Internet.",
   },
   permission: {
-    title: "Permita a câmara",
+    title: "Permita o uso da câmara",
     text: "O PackVoice precisa da câmara para encontrar códigos nas embalagens. As imagens ficam no seu telemóvel e nunca são guardadas nem enviadas.",
     request: "Continuar",
   },

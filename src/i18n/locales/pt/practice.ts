@@ -8,10 +8,10 @@ export const practice: typeof english = {
   next: "Seguinte",
   previous: "Anterior",
   done: "Concluir",
-  soundOff: "Os sons de orientação estão desligados: sente os bipes como vibrações.",
+  soundOff: "Os sons de orientação estão desativados: sente os bipes como vibrações.",
   allOff:
-    "Os sons de orientação e a vibração estão desligados. Ligue um deles nas Definições para experimentar.",
-  hapticsOff: "A vibração está desligada. Ligue-a nas Definições para experimentar.",
+    "Os sons de orientação e a vibração estão desativados. Ative um deles nas Definições para experimentar.",
+  hapticsOff: "A vibração está desativada. Ative-a nas Definições para experimentar.",
   lessons: {
     side: {
       title: "Esquerda e direita",

@@ -51,7 +51,7 @@ export const product: typeof english = {
     pork: "carne de porco",
     "chicken meat": "frango",
   },
-  recalled: "O fabricante retirou este produto do mercado.",
+  recalled: "O fabricante emitiu um alerta de recolha deste produto.",
   yes: "Sim",
   no: "Não",
   amountsPer: "Valores por",

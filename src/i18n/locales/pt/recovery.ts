@@ -8,7 +8,7 @@ export const recovery: typeof english = {
   },
   notFound: {
     title: "Página não encontrada",
-    text: "Esta ligação não leva a nenhuma página do PackVoice.",
+    text: "Esta hiperligação não leva a nenhuma página do PackVoice.",
     scan: "Ler um código",
   },
   settings: {

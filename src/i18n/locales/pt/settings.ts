@@ -54,7 +54,7 @@ export const settings: typeof english = {
   allergens: {
     title: "Alertas de alergénios",
     explanation:
-      "Ouve-os logo a seguir ao nome do produto. Os alertas dependem da informação do fabricante: a ausência de alerta não significa sem alergénios.",
+      "Os alergénios escolhidos são anunciados logo a seguir ao nome do produto. Os alertas dependem da informação do fabricante. Mesmo sem alerta, um produto pode conter alergénios.",
   },
   practice: "Treinar com os sons",
   replay: "Repetir a introdução",
@@ -62,7 +62,7 @@ export const settings: typeof english = {
     title: "Sobre o PackVoice",
     privacy: {
       title: "Não são recolhidos dados",
-      text: "O PackVoice não tem contas, estatísticas nem anúncios. O histórico, as notas e os alergénios ficam neste telemóvel. As imagens nunca são guardadas nem enviadas.",
+      text: "O PackVoice não tem contas, estatísticas nem anúncios. O histórico, as notas e os alergénios ficam neste telemóvel. As imagens da câmara nunca são guardadas nem enviadas.",
     },
     website: {
       title: "O que o fabricante vê",
