@@ -52,7 +52,7 @@ export const settings = {
   allergens: {
     title: "Allergen alerts",
     explanation:
-      "Hear these straight after a product’s name. Alerts rely on the maker’s information, so no alert does not mean allergen-free.",
+      "Hear these straight after a product’s name. Alerts rely on the maker’s information. Even without an alert, a product may contain allergens.",
   },
   practice: "Practise the cues",
   replay: "Replay onboarding",
