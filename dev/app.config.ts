@@ -1,4 +1,4 @@
-// oxlint-disable-next-line import/no-unassigned-import -- Expo compiles only this file; tsx compiles its imports.
+// Expo compiles only this file; tsx compiles its imports.
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 import { createAppIdentity } from "../config/app-identity";

@@ -4,7 +4,7 @@ import { createLabelSheet } from "./label-sheet";
 
 const { outputFile } = program
   .name("generate:label-sheet")
-  .description("Writes a printable HTML sheet of the sample labels at true size.")
+  .description("Write a printable HTML sheet of the sample labels at true size.")
   .requiredOption("--output-file <file.html>", "file to write")
   .parse()
   .opts<{ outputFile: string }>();

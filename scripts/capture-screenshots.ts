@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { chromium } from "@playwright/test";
-import { Option, program } from "commander";
+import { Command, Option } from "commander";
 import { APP_STATES } from "../e2e/state-catalog";
 import { openState, type AppState } from "../e2e/support/app-state";
 import { getLaunchOptions } from "../e2e/support/chromium";
@@ -13,6 +13,8 @@ import {
   type CaptionedImage,
 } from "../e2e/support/screenshots";
 import { VARIANTS, type Variant } from "../e2e/support/variants";
+import { getErrorMessage } from "./support/error-message";
+import { runCommand } from "./support/run-command";
 
 interface CaptureOptions {
   outputDirectory: string;
@@ -23,10 +25,6 @@ interface CaptureOptions {
 }
 
 const DEVICE_SCALE_FACTOR = 2;
-
-function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
 
 /** A state that cannot be reached sets the exit code, and gives an image of what the page shows. */
 async function captureState(
@@ -102,9 +100,8 @@ async function captureScreenshots(options: CaptureOptions): Promise<void> {
   }
 }
 
-program
-  .name("capture:screenshots")
-  .description("Writes a PNG of every state of the app in every variant.")
+const command = new Command("capture:screenshots")
+  .description("Write a PNG of every state of the app in every variant.")
   .requiredOption("--output-directory <directory>", "receives <variant>/<state>.png")
   .option("--state <pattern>", "only the states whose name matches this regular expression")
   .addOption(
@@ -114,6 +111,6 @@ program
     new Option("--preview-url <url>", "use a running preview, not a new export").env("PREVIEW_URL"),
   )
   .option("--contact-sheets", "also write sheets of twelve screenshots each")
-  .action(captureScreenshots)
-  .parseAsync()
-  .catch((error: unknown) => program.error(`error: ${getErrorMessage(error)}`));
+  .action(captureScreenshots);
+
+runCommand(command);

@@ -1,9 +1,12 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
+import { Command } from "commander";
 import sharp from "sharp";
 import { createAppIcons } from "./assets/app-icons";
+import { PROJECT_ROOT } from "./support/project-root";
+import { runCommand } from "./support/run-command";
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, "../assets/images");
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "assets/images");
 
 async function writeIcons(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -17,4 +20,8 @@ async function writeIcons(): Promise<void> {
   console.log(`Wrote ${icons.length} files to ${OUTPUT_DIRECTORY}`);
 }
 
-void writeIcons();
+const command = new Command("generate:icons")
+  .description("Write the app's icons to assets/images.")
+  .action(writeIcons);
+
+runCommand(command);

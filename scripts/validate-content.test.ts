@@ -1,9 +1,9 @@
 import path from "node:path";
 import { describe, expect, it } from "vitest";
+import { FIXTURE_DIRECTORY } from "../test/support/content-bodies";
 import { runScript } from "../test/support/run-script";
 
 const SCRIPT_NAME = "validate-content.ts";
-const FIXTURE_DIRECTORY = path.join(__dirname, "../test/fixtures/content");
 
 describe("validate:content", () => {
   it("prints one line for each file, and continues after a bad one", () => {

@@ -8,6 +8,8 @@ import { ContentError } from "@/product/content-error";
 import { assertBodySize, parseContent } from "@/product/parse-content";
 import type { ProductInfo } from "@/product/product-info";
 import { runToCompletion } from "@/product/time-slicing";
+import { getErrorMessage } from "./support/error-message";
+import { runCommand } from "./support/run-command";
 
 interface Options {
   language: Language;
@@ -39,7 +41,7 @@ async function readProduct(path: string, { language, url }: Options): Promise<Pr
 
 function describeError(error: unknown): string {
   if (error instanceof ContentError) return `${error.kind}: ${error.message}`;
-  return `unreadable_file: ${error instanceof Error ? error.message : String(error)}`;
+  return `unreadable_file: ${getErrorMessage(error)}`;
 }
 
 async function validateFile(path: string, options: Options) {
@@ -64,10 +66,11 @@ async function validateFiles(paths: string[], options: Options) {
   }
 }
 
-void new Command("validate:content")
+const command = new Command("validate:content")
   .description("Parse saved response bodies as the app does, and print one JSON line for each.")
   .argument("<file...>", "response bodies: ProductInfo JSON, JSON-LD, HTML or a linkset")
   .option("--language <code>", "the app's language", parseLanguageOption, "en")
   .option("--url <url>", "the URL in the code, to select and check the product", parseUrlOption)
-  .action(validateFiles)
-  .parseAsync();
+  .action(validateFiles);
+
+runCommand(command);

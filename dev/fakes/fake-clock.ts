@@ -51,5 +51,3 @@ export function createFakeClock(startDate = new Date("2027-03-15T10:00:00Z")) {
     },
   };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

@@ -1,4 +1,5 @@
 import type { CameraPermission, SystemState } from "@/services/services";
+import { DEFAULT_SYSTEM_STATE } from "../fakes/default-system-state";
 import type { ContentConditions } from "../fakes/fake-content-client";
 import type { SampleLabelKey } from "../samples/sample-catalog";
 
@@ -35,6 +36,7 @@ export interface Conditions extends SceneConditions, ContentConditions, SystemSt
 }
 
 export const DEFAULT_CONDITIONS: Conditions = {
+  ...DEFAULT_SYSTEM_STATE,
   packs: ["oats"],
   distanceM: 1,
   horizontalOffset: -0.4,
@@ -51,11 +53,4 @@ export const DEFAULT_CONDITIONS: Conditions = {
   storageFailure: "none",
   isSoundOn: true,
   pausedClockDate: null,
-  isForeground: true,
-  isScreenReaderEnabled: false,
-  isBoldTextEnabled: false,
-  isReduceMotionEnabled: false,
-  colorScheme: "light",
-  fontScale: 1,
-  localeTags: ["en-GB"],
 };

@@ -1,11 +1,10 @@
 import { execFile } from "node:child_process";
-import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
-import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 import sirv from "sirv";
+import { startLoopbackServer } from "../../test/support/loopback-server";
 
 const DEV_DIRECTORY = path.resolve(__dirname, "../../dev");
 
@@ -38,17 +37,11 @@ export async function startPreviewServer(runningUrl: string | undefined): Promis
   const outputDirectory = await mkdtemp(path.join(tmpdir(), "packvoice-preview-"));
   await exportPreview(outputDirectory);
   const serveFiles = sirv(outputDirectory, { single: true, maxAge: CACHE_MAX_AGE_S });
-  const server = createServer(serveFiles).listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const address = server.address();
-  if (address === null || typeof address === "string") {
-    throw new Error(`The preview server has no TCP address: ${address}`);
-  }
+  const server = await startLoopbackServer(serveFiles);
   return {
-    url: `http://127.0.0.1:${address.port}`,
+    url: server.url,
     async close() {
       server.close();
-      server.closeAllConnections();
       await rm(outputDirectory, { recursive: true });
     },
   };

@@ -7,6 +7,7 @@ const SCROLL_STEP_FRACTION = 0.88;
 const LIST_UPDATE_TIME_MS = 60;
 
 const SHEET = { columnCount: 6, rowCount: 2, cellWidth: 320, gap: 12, captionHeight: 36 };
+const SHEET_COLOR = "#b8bcc0";
 
 /** Returns a PNG for each screenful of the frontmost scrolling content, from its top. */
 export async function captureScreenfuls(page: Page): Promise<Buffer[]> {
@@ -46,7 +47,7 @@ async function createCell({ caption, png }: CaptionedImage): Promise<Buffer> {
   const captionSvg = `<svg xmlns="http://www.w3.org/2000/svg" width="${cellWidth}" height="${captionHeight}"><text y="${captionHeight - 8}" font-family="sans-serif" font-size="15">${caption}</text></svg>`;
   return sharp(png)
     .resize({ width: cellWidth })
-    .extend({ top: captionHeight, background: "#b8bcc0" })
+    .extend({ top: captionHeight, background: SHEET_COLOR })
     .composite([{ input: Buffer.from(captionSvg), left: 0, top: 0 }])
     .toBuffer();
 }
@@ -57,7 +58,7 @@ export async function createContactSheets(images: readonly CaptionedImage[]): Pr
   const sheets: Buffer[] = [];
   for (let start = 0; start < images.length; start += imagesPerSheet) {
     const cells = await Promise.all(images.slice(start, start + imagesPerSheet).map(createCell));
-    const join = { across: SHEET.columnCount, shim: SHEET.gap, background: "#b8bcc0" };
+    const join = { across: SHEET.columnCount, shim: SHEET.gap, background: SHEET_COLOR };
     // sharp joins two images or more.
     sheets.push(cells.length === 1 ? cells[0] : await sharp(cells, { join }).png().toBuffer());
   }

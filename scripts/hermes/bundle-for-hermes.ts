@@ -1,9 +1,7 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
 import { transformAsync } from "@babel/core";
 import { build, type Plugin } from "esbuild";
-
-const PROJECT_ROOT = path.resolve(__dirname, "../..");
+import { PROJECT_ROOT } from "../support/project-root";
 
 /** Syntax that Hermes 0.12 lacks and that esbuild cannot lower. */
 const BABEL_PLUGINS = [

@@ -1,6 +1,5 @@
 import { execFile } from "node:child_process";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
@@ -38,7 +37,7 @@ async function getBundle(modulePath: string, exportName: string): Promise<string
 function getExecutablePath(): string {
   const relativePath = EXECUTABLE_PATHS[process.platform];
   if (!relativePath) throw new Error(`hermes-engine-cli has no build for ${process.platform}`);
-  return createRequire(__filename).resolve(`hermes-engine-cli/${relativePath}`);
+  return path.join(path.dirname(require.resolve("hermes-engine-cli/package.json")), relativePath);
 }
 
 /** Yields the script in parts, because a clip of frames exceeds Node's longest string. */

@@ -15,7 +15,7 @@ const storedSettingsSchema = z.object({
 /** The user may have switched history off, so nothing is saved while that cannot be known. */
 const SETTINGS_AFTER_READ_FAILURE: Settings = { ...DEFAULT_SETTINGS, keepHistory: false };
 
-export interface SettingsStatus {
+interface SettingsStatus {
   loadState: "loading" | "unreadable" | "ready";
   hasSaveFailed: boolean;
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { RECORD_KEY_PREFIX } from "@/history/record-repository";
 import { renderApp } from "../support/render-app";
 import { saveProduct, showLabel } from "../support/scan-product";
-import { getFocusedLabel } from "../support/screen-reader";
+import { getFocusedLabel, performAccessibilityAction } from "../support/screen-reader";
 
 const EMPTY_TEXT = "No scanned products yet. Scan a code to save it here.";
 
@@ -50,8 +50,7 @@ test("check 12: deleting one of three and clearing all reads the empty-state tex
   await app.press("History");
   expect(queryRows()).toHaveLength(3);
 
-  fireEvent(queryRows()[0], "accessibilityAction", { nativeEvent: { actionName: "delete" } });
-  await app.settle();
+  await performAccessibilityAction(app, queryRows()[0], "delete");
   expect(queryRows()).toHaveLength(2);
 
   await app.press("Clear all");

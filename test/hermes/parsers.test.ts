@@ -3,10 +3,10 @@ import path from "node:path";
 import { beforeAll, expect, test } from "vitest";
 import { SAMPLE_LABELS, SAMPLE_PRODUCTS } from "../../dev/samples/sample-catalog";
 import { runOnHermes } from "../../scripts/hermes/run-on-hermes";
+import { FIXTURE_DIRECTORY } from "../support/content-bodies";
 import { parseSamples } from "./parse-samples";
 
 const BUNDLE_TIMEOUT_MS = 180_000;
-const FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures/content");
 
 const UNUSUAL_PAYLOADS = [
   " HTTP://Brand.Example/AQR/Item_1/?w=40&c=drink#top\n",

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { createFakeStorage } from "../fakes/fake-storage";
 import { renderApp } from "../support/render-app";
+import { performAccessibilityAction } from "../support/screen-reader";
 import { createStorageEntries } from "./product-builders";
 
 /** Opens History on `records`, with the screen reader on. */
@@ -12,8 +13,6 @@ export function renderHistory(records, { storage = createFakeStorage(), ...optio
   return renderApp({ url: "/history", system, storage, ...options });
 }
 
-export async function performRowAction(app, name, actionName) {
-  const row = screen.getByRole("button", { name });
-  fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } });
-  await app.settle();
+export function performRowAction(app, name, actionName) {
+  return performAccessibilityAction(app, screen.getByRole("button", { name }), actionName);
 }

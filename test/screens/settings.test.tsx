@@ -1,8 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { UnistylesRuntime } from "react-native-unistyles";
 import { renderApp } from "../support/render-app";
-import { getFocusedLabel, getReadingOrder } from "../support/screen-reader";
+import {
+  getFocusedLabel,
+  getReadingOrder,
+  performAccessibilityAction,
+} from "../support/screen-reader";
 import { selectPickerOption } from "../support/select-picker-option";
 
 function openSettings(options = {}) {
@@ -13,9 +17,9 @@ function describePicker(label, value) {
   return Platform.OS === "ios" ? `button: ${label}, ${value} (collapsed)` : `combobox: ${label}`;
 }
 
-function adjustSpeechRate(actionName) {
+function adjustSpeechRate(app, actionName) {
   const slider = screen.getByRole("adjustable", { name: "Speech rate" });
-  fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName } });
+  return performAccessibilityAction(app, slider, actionName);
 }
 
 test("each setting is one element with its state", async () => {
@@ -90,15 +94,13 @@ test("the language follows a change of the system locale", async () => {
 
 test("a swipe up raises the speech rate by one step", async () => {
   const app = await openSettings();
-  adjustSpeechRate("increment");
-  await app.settle();
+  await adjustSpeechRate(app, "increment");
   expect(getReadingOrder()).toContain("adjustable: Speech rate (1.25 times normal)");
 });
 
 test("the speech rate stops at its minimum", async () => {
   const app = await openSettings({ settings: { speechRate: 0.5 } });
-  adjustSpeechRate("decrement");
-  await app.settle();
+  await adjustSpeechRate(app, "decrement");
   expect(getReadingOrder()).toContain("adjustable: Speech rate (0.5 times normal)");
 });
 

@@ -1,21 +1,12 @@
 import { checkAllergens } from "@/allergens/check-allergens";
 import type { AllergenReport } from "@/allergens/allergen-report";
 import type { ProductInfo, Section } from "@/product/product-info";
+import { createProduct } from "../history/product-builders";
 
 const LEVEL_SIGNS = { contains: "+", may_contain: "?", free_from: "-" };
 
 export function checkProduct(overrides: Partial<ProductInfo>): AllergenReport {
-  return checkAllergens({
-    codeId: "1",
-    language: "en",
-    name: "Sample",
-    brand: "",
-    category: "food",
-    packSize: "",
-    sections: [],
-    updatedAt: null,
-    ...overrides,
-  });
+  return checkAllergens(createProduct({ name: "Sample", brand: "", sections: [], ...overrides }));
 }
 
 export function createTextSection(key: string, body: string, title = ""): Section {

@@ -5,6 +5,7 @@ import { parseContent } from "@/product/parse-content";
 import type { ParseContext } from "@/product/parse-context";
 import { runToCompletion } from "@/product/time-slicing";
 
+export const FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures/content");
 export const GTIN = "09521234500018";
 export const OTHER_GTIN = "09521234500032";
 export const GTIN_CODE = {
@@ -14,7 +15,7 @@ export const GTIN_CODE = {
 };
 
 export function readFixture(name: string): string {
-  return readFileSync(path.join(__dirname, "../fixtures/content", name), "utf8");
+  return readFileSync(path.join(FIXTURE_DIRECTORY, name), "utf8");
 }
 
 export function toBodyText(body: unknown): string {

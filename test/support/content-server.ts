@@ -1,12 +1,11 @@
-import { once } from "node:events";
-import { createServer, type IncomingHttpHeaders, type ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { IncomingHttpHeaders, ServerResponse } from "node:http";
 import { onTestFinished } from "vitest";
 import type { Language } from "@/i18n/language";
 import { parsePayload } from "@/label-format/payload";
 import { createHttpContentClient } from "@/product/http-content-client";
 import { createFakeClock } from "../../dev/fakes/fake-clock";
 import { toBodyText } from "./content-bodies";
+import { startLoopbackServer } from "./loopback-server";
 
 type Handler = (response: ServerResponse, url: URL, headers: IncomingHttpHeaders) => void;
 
@@ -25,23 +24,18 @@ export function sendRedirect(response: ServerResponse, location: string, status 
 export async function startContentServer(handleRequest: Handler) {
   const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
   const fetchOptions: object[] = [];
-  const server = createServer((request, response) => {
+  const server = await startLoopbackServer((request, response) => {
     const url = decodeURIComponent(request.url?.slice(1) ?? "");
     requests.push({ url, headers: request.headers });
     handleRequest(response, new URL(url), request.headers);
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => {
-    server.closeAllConnections();
-    server.close();
-  });
-  const { port } = server.address() as AddressInfo;
+  onTestFinished(server.close);
   const clock = createFakeClock();
   const client = createHttpContentClient({
     clock,
     fetch(url, options) {
       fetchOptions.push(options);
-      const loopbackUrl = `http://127.0.0.1:${port}/${encodeURIComponent(url)}`;
+      const loopbackUrl = `${server.url}/${encodeURIComponent(url)}`;
       return fetch(loopbackUrl, { ...options, redirect: "manual" });
     },
   });

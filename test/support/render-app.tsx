@@ -3,60 +3,15 @@ import { Profiler } from "react";
 import { createAppModel } from "@/bootstrap/app-model";
 import { AppProviders } from "@/bootstrap/app-providers";
 import type { FrameResult } from "@/detection/detector";
-import type { CameraPermission, SystemState } from "@/services/services";
-import type { Settings } from "@/settings/settings";
-import { serializeSettings, SETTINGS_STORAGE_KEY } from "@/settings/settings-store";
-import { createFakeContentClient } from "../../dev/fakes/fake-content-client";
 import { createScriptedFrame } from "../../dev/fakes/fake-detector";
-import { createFakeCamera } from "../fakes/fake-camera";
-import { createFakeClock } from "../../dev/fakes/fake-clock";
-import { createFakeOutputs } from "../fakes/fake-outputs";
-import { createFakeStorage, type FakeStorage } from "../fakes/fake-storage";
-import { createFakeSystem } from "../fakes/fake-stores";
+import { createFakeServices, type FakeServicesOptions } from "../fakes/fake-services";
 
-export const FRAME_INTERVAL_MS = 100;
+const FRAME_INTERVAL_MS = 100;
 /** Long enough for a delayed focus move. */
 const SETTLE_MS = 600;
 
-interface AppOptions {
+interface AppOptions extends FakeServicesOptions {
   url?: string;
-  /** Stored before the start, with onboarding done. Null is a fresh install. */
-  settings?: Partial<Settings> | null;
-  system?: Partial<SystemState>;
-  permission?: CameraPermission;
-  /** The storage of an earlier run. Settings that it holds take precedence over `settings`. */
-  storage?: FakeStorage;
-}
-
-function createFakeServices(options: AppOptions) {
-  const { settings = {}, storage = createFakeStorage(), permission = "granted" } = options;
-  if (settings !== null && !storage.entries.has(SETTINGS_STORAGE_KEY)) {
-    const storedSettings = serializeSettings({ onboardingDone: true, ...settings });
-    storage.entries.set(SETTINGS_STORAGE_KEY, storedSettings);
-  }
-  const clock = createFakeClock();
-  const display = {
-    isAwake: false,
-    isSplashVisible: true,
-    setKeepAwake(isEnabled: boolean) {
-      display.isAwake = isEnabled;
-    },
-    hideSplashScreen() {
-      display.isSplashVisible = false;
-    },
-  };
-  let uuidCount = 0;
-  return {
-    ...createFakeOutputs(clock),
-    clock,
-    storage,
-    display,
-    camera: createFakeCamera(permission),
-    contentClient: createFakeContentClient({ clock }),
-    system: createFakeSystem(options.system),
-    appVersion: "1.2.3",
-    createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, "0")}`,
-  };
 }
 
 /** Starts the real routes on fake services, and returns those with the user's actions. */
@@ -111,5 +66,3 @@ export async function renderApp(options: AppOptions = {}) {
     },
   };
 }
-
-export type TestApp = Awaited<ReturnType<typeof renderApp>>;

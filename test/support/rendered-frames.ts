@@ -1,7 +1,7 @@
 import { createDetector } from "@/detection/create-detector";
 import type { FrameResult } from "@/detection/detector";
-import { createLabel } from "@/label-format/label";
 import { SAMPLE_PRODUCTS } from "../../dev/samples/sample-catalog";
+import { createSampleLabel } from "../../dev/samples/sample-label";
 import { CAMERA_1080P } from "../../dev/simulation/camera-model";
 import { renderFrame } from "../../dev/simulation/render-frame";
 import { createShelfBackground } from "../../dev/simulation/shelf-background";
@@ -14,11 +14,7 @@ export function createRenderedCamera() {
   const { width, height } = CAMERA;
   const detector = createDetector();
   const background = createShelfBackground(width, height, 1);
-  const label = createLabel({
-    payload: SAMPLE_PRODUCTS.oats.payload,
-    category: "food",
-    widthMm: 25,
-  });
+  const label = createSampleLabel(SAMPLE_PRODUCTS.oats);
 
   return function captureFrame(distanceM: number, horizontalOffset: number): FrameResult {
     const center = { x: (width * (1 + horizontalOffset)) / 2, y: height / 2 };

@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
+import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 
 /** Native views that a screen reader stops on without being marked `accessible`. */
 const ELEMENT_ROLES = { Text: "text", TextInput: "textbox", RNCAndroidDropdownPicker: "combobox" };
@@ -51,4 +51,10 @@ export function getReadingOrder() {
 export function getFocusedLabel(app) {
   const element = app.log.focusedElements.at(-1);
   return element ? getLabel(element.props) : null;
+}
+
+/** Performs an action of the screen reader's own, such as `delete` or `increment`, on `element`. */
+export async function performAccessibilityAction(app, element, actionName) {
+  fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
+  await app.settle();
 }

@@ -1,5 +1,3 @@
-import { getPercentile } from "./detector-benchmark/summary";
-
 /** The Hermes shell has no `performance`, and counts whole milliseconds. */
 function getTimeMs(): number {
   return typeof performance === "undefined" ? Date.now() : performance.now();
@@ -16,8 +14,4 @@ export async function measureResult<Result>(
 export async function measureMs(operation: () => unknown): Promise<number> {
   const [, durationMs] = await measureResult(operation);
   return durationMs;
-}
-
-export function getMedian(values: readonly number[]): number {
-  return getPercentile(values, 50);
 }
