@@ -1,7 +1,7 @@
-import { execFileSync } from "node:child_process";
 import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { scanGrayBuffer } from "@undecaf/zbar-wasm";
 import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { createDetector } from "@/detection/create-detector";
@@ -48,9 +48,10 @@ describe.each([
     expect((await readWithZxing(await loadLumaFrame(pngPath))).payloads).toEqual([payload]);
   });
 
-  it("is read by ZBar", () => {
-    const output = execFileSync("zbarimg", ["--quiet", "--raw", pngPath], { stdio: "pipe" });
-    expect(String(output).trim()).toBe(payload);
+  it("is read by ZBar", async () => {
+    const { data, width, height } = await loadLumaFrame(pngPath);
+    const symbols = await scanGrayBuffer(data.slice().buffer, width, height);
+    expect(symbols.map((symbol) => symbol.decode())).toEqual([payload]);
   });
 });
 
