@@ -85,6 +85,8 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
           accessibilityActions={actionNames.map((name) => ({ name, label: t(`history.${name}`) }))}
           onAccessibilityAction={handleAction}
           onPress={openEntry}
+          // Opaque, so that it covers the Delete panel behind it.
+          fill="card"
           style={styles.row(isLargeText)}
         >
           <IconBadge icon={CATEGORY_ICONS[record.category]} />
@@ -137,8 +139,6 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "flex-start",
     gap: theme.spacing.md,
     padding: theme.spacing.md,
-    // Opaque, so that it covers the Delete panel behind it.
-    backgroundColor: theme.colors.card,
   }),
   text: { flexShrink: 1, alignSelf: "stretch", gap: theme.spacing.xs },
   fill: { flex: 1 },

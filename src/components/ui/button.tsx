@@ -49,7 +49,7 @@ export function Button({
   ...controlProps
 }: ButtonProps) {
   const isLargeText = useIsLargeText();
-  const tone = VARIANT_COLORS[variant].content;
+  const { content: tone, fill, pressedFill } = VARIANT_COLORS[variant];
   return (
     <Control
       accessibilityLabel={accessibilityLabel}
@@ -59,7 +59,8 @@ export function Button({
         controlProps.disabled && styles.disabled,
         style,
       ]}
-      pressedStyle={styles.pressed(variant)}
+      fill={fill}
+      pressedFill={pressedFill}
       {...controlProps}
     >
       {icon && !isLargeText && <Icon icon={icon} tone={tone} />}
@@ -72,7 +73,7 @@ export function Button({
 
 const styles = StyleSheet.create((theme) => ({
   button: (variant: ButtonVariant, isLargeText: boolean) => {
-    const { fill, border } = VARIANT_COLORS[variant];
+    const { border } = VARIANT_COLORS[variant];
     const isCompact = isLargeText || variant === "plain";
     return {
       maxWidth: "100%",
@@ -85,13 +86,9 @@ const styles = StyleSheet.create((theme) => ({
       borderRadius: theme.radius.pill,
       borderWidth: theme.sizes.controlBorder,
       borderColor: border ? theme.colors[border] : "transparent",
-      backgroundColor: fill ? theme.colors[fill] : "transparent",
     };
   },
   large: { minHeight: LARGE_BUTTON_HEIGHT, borderRadius: LARGE_BUTTON_HEIGHT / 2 },
   // A dashed border keeps the label's contrast, which dimming would lower.
   disabled: { borderStyle: "dashed" },
-  pressed: (variant: ButtonVariant) => ({
-    backgroundColor: theme.colors[VARIANT_COLORS[variant].pressedFill],
-  }),
 }));

@@ -18,7 +18,11 @@ export function ToolbarButton({ label, icon, isOn, ...otherProps }: ToolbarButto
   const controlProps = { accessibilityLabel: label, ...switchProps, ...otherProps };
 
   return (
-    <Control style={[styles.button, isOn && styles.on]} {...controlProps}>
+    <Control
+      style={[styles.button, isOn && styles.on]}
+      fill={isOn ? "pressed" : null}
+      {...controlProps}
+    >
       <Icon icon={icon} />
       <AppText variant="label" isCentered>
         {label}
@@ -39,5 +43,5 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: theme.sizes.controlBorder,
     borderColor: "transparent",
   },
-  on: { backgroundColor: theme.colors.pressed, borderColor: theme.colors.controlBorder },
+  on: { borderColor: theme.colors.controlBorder },
 }));
