@@ -48,6 +48,8 @@ export function AppText({
 
   return (
     <Text
+      // A ref makes the text a focus target, which must be `accessible`: not the default on Android.
+      accessible={textProps.ref ? true : undefined}
       accessibilityLanguage={textLanguage}
       accessibilityLabel={hasBreakHints ? children : undefined}
       // Android ignores soft hyphens while its hyphenation is off.

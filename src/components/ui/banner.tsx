@@ -31,6 +31,8 @@ export function Banner({ severity, text, detail, icon, action }: BannerProps) {
         <Icon icon={icon ?? defaultIcon} tone={tone} />
         <View style={styles.paragraphs}>
           <AppText
+            // iOS caches a text's label until the text itself changes.
+            key={detail}
             variant={isWarning ? "strong" : "body"}
             tone={tone}
             accessibilityLabel={detail ? `${text.replace(/\.$/, "")}. ${detail}` : text}

@@ -38,6 +38,8 @@ export function Dialog({ isVisible, title, onRequestClose, children }: DialogPro
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           style={styles.scrim(insets.top, insets.bottom, isLargeText)}
+          // A flattened view would not receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onRequestClose}
         >
           <View style={styles.card}>

@@ -37,7 +37,12 @@ export function PageLayout(props: PageLayoutProps) {
   const paddingBottom = SPACING.xl + (hasFixedFooter ? 0 : insets.bottom);
 
   return (
-    <View style={styles.page(insets.top)} onAccessibilityEscape={onAccessibilityEscape}>
+    <View
+      style={styles.page(insets.top)}
+      // The escape gesture travels up native views, and a flattened view has no native children.
+      collapsable={false}
+      onAccessibilityEscape={onAccessibilityEscape}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {!isLargeText && <View style={styles.fixedTopBar}>{topBar}</View>}
         {renderScrollContainer({

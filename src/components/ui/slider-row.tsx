@@ -1,12 +1,13 @@
 import Slider from "@react-native-community/slider";
-import { View, type AccessibilityActionEvent } from "react-native";
+import { Platform, View, type AccessibilityActionEvent } from "react-native";
 import { StyleSheet, withUnistyles } from "react-native-unistyles";
 import { SIZES } from "@/styles/themes";
 import { RowLayout } from "./row-layout";
 
 const THUMB_SIZE = 32;
 const SLIDER_STYLE = { height: SIZES.target };
-const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+/** iOS sends both for the role alone, and would list declared ones by their English names. */
+const ADJUST_ACTIONS = Platform.OS === "ios" ? [] : [{ name: "increment" }, { name: "decrement" }];
 
 const ThemedSlider = withUnistyles(Slider, (theme) => ({
   minimumTrackTintColor: theme.colors.accent,

@@ -49,7 +49,7 @@ export function ScanPage({ scanner }: { scanner: Scanner }) {
 
   return (
     <FocusScope initialFocusRef={statusRef}>
-      <View style={styles.fill} onMagicTap={scanner.openDetails}>
+      <View style={styles.fill} collapsable={false} onMagicTap={scanner.openDetails}>
         <ScanLayout
           picture={<CameraPicture scanner={scanner} />}
           tapArea={<DoubleTapArea onDoubleTap={scanner.openDetails} />}
