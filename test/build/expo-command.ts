@@ -31,13 +31,21 @@ export async function runExpo(args: string[], cwd = PROJECT_ROOT) {
   await runExpoBinary("cli", args, cwd);
 }
 
+async function runAutolinking(command: string, platform: "android" | "ios") {
+  const args = [command, "--platform", platform, "--json"];
+  return JSON.parse(await runExpoBinary("autolinking", args, PROJECT_ROOT));
+}
+
+/** Returns the Expo modules that Gradle compiles in place of their prebuilt libraries. */
+export async function getAndroidSourceBuilds() {
+  const { configuration } = await runAutolinking("resolve", "android");
+  return configuration?.buildFromSource ?? [];
+}
+
 /** Returns the directory of every package that a native build links, by package name. */
 export async function getLinkedPackageDirectories(platform: "android" | "ios") {
   const [expoModules, reactNativeConfig] = await Promise.all(
-    ["search", "react-native-config"].map(async (command) => {
-      const args = [command, "--platform", platform, "--json"];
-      return JSON.parse(await runExpoBinary("autolinking", args, PROJECT_ROOT));
-    }),
+    ["search", "react-native-config"].map((command) => runAutolinking(command, platform)),
   );
   return {
     "react-native": reactNativeConfig.reactNativePath,

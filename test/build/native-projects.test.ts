@@ -6,6 +6,7 @@ import { LANGUAGES } from "@/i18n/language";
 import { CAMERA_PERMISSION_TEXT } from "../../config/camera-permission-text";
 import {
   createTemporaryDirectory,
+  getAndroidSourceBuilds,
   getLinkedPackageDirectories,
   PROJECT_ROOT,
   runExpo,
@@ -116,6 +117,15 @@ describe("the Android release", () => {
     );
     expect(buildFiles.length).toBeGreaterThan(30);
     expect(releaseLines).toEqual([]);
+  });
+
+  it("keeps the speech engine when the activity is recreated", async () => {
+    const modulePath = path.join(
+      androidPackages["expo-speech"],
+      "android/src/main/java/expo/modules/speech/SpeechModule.kt",
+    );
+    expect(readFileSync(modulePath, "utf8")).not.toContain("OnActivityDestroys");
+    expect(await getAndroidSourceBuilds()).toContain("expo-speech");
   });
 
   it("keeps the development launcher's dependencies out", () => {
