@@ -1,9 +1,7 @@
-import { INTRODUCTION_PAGES } from "@/onboarding/onboarding-steps";
+import { ONBOARDING_STEPS } from "@/onboarding/onboarding-steps";
 import type { AppState } from "../support/app-state";
 
-const STEPS = [...INTRODUCTION_PAGES, "permission"] as const;
-
-export const onboardingStates: AppState[] = STEPS.map((step, index) => ({
+export const onboardingStates: AppState[] = ONBOARDING_STEPS.map((step, index) => ({
   name: `onboarding-${index + 1}-${step}`,
   settings: { onboardingDone: false },
   conditions: { permission: "undetermined" },

@@ -1,15 +1,10 @@
-import Check from "lucide-react-native/icons/check";
-import Pencil from "lucide-react-native/icons/pencil";
 import Search from "lucide-react-native/icons/search";
-import Trash from "lucide-react-native/icons/trash";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View, type ListRenderItemInfo, type Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
-import { ConfirmationDialog } from "@/components/ui/confirmation-dialog";
 import { FocusScope } from "@/components/ui/focus-scope";
 import { PageLayout } from "@/components/ui/page-layout";
 import { TextField } from "@/components/ui/text-field";
@@ -17,12 +12,14 @@ import { navigateBack, TopBar } from "@/components/ui/top-bar";
 import { useElementRefs } from "@/components/ui/use-element-refs";
 import { useMoveFocus } from "@/components/ui/use-move-focus";
 import { useIsLargeText } from "@/styles/use-large-text";
+import { ClearAllDialog } from "./clear-all-dialog";
 import { EntryRow } from "./entry-row";
 import { isRowFailure } from "./history";
 import { HistoryBanners } from "./history-banners";
 import { useHistory } from "./history-context";
 import { DeletedRow, ListCell } from "./list-cell";
 import { ListPlaceholder } from "./list-placeholder";
+import { EditButton, ListToolbar } from "./list-toolbar";
 import type { ScanRecord } from "./scan-record";
 import { useHistoryList } from "./use-history-list";
 
@@ -44,10 +41,6 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const list = useHistoryList(query);
   const failure = useStore(history.status, (status) => status.failure);
-  const hasUnlistedEntries = useStore(
-    history.records,
-    (state) => state.unreadableCodeIds.size > 0 || state.loadStatus === "failed",
-  );
   const titleRef = useRef<Text>(null);
   const countRef = useRef<Text>(null);
   const placeholderRef = useRef<Text>(null);
@@ -113,16 +106,7 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
     );
   }
 
-  // A plain button is recognised by its icon, which the large-text layout omits.
-  const buttonVariant = isLargeText ? "outline" : "plain";
-  const editButton = (
-    <Button
-      variant={buttonVariant}
-      icon={isEditing ? Check : Pencil}
-      label={t(isEditing ? "history.done" : "history.edit")}
-      onPress={() => setIsEditing(!isEditing)}
-    />
-  );
+  const editButton = <EditButton isEditing={isEditing} onPress={() => setIsEditing(!isEditing)} />;
   const listHeader = (
     <View style={styles.header}>
       <AppText ref={titleRef} role="heading" variant="title">
@@ -143,19 +127,13 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
             onSubmitEditing={() => moveFocus(countRef, placeholderRef)}
           />
           {matches.length > 0 && (
-            <View style={isLargeText ? styles.countColumn : styles.countRow}>
-              <AppText ref={countRef} role="heading" variant="strong" tone="secondaryText">
-                {t("history.count", { count: matches.length })}
-              </AppText>
-              {isLargeText && editButton}
-              <Button
-                ref={clearButtonRef}
-                variant={buttonVariant}
-                icon={Trash}
-                label={t("history.clearAll")}
-                onPress={() => setIsConfirmingClear(true)}
-              />
-            </View>
+            <ListToolbar
+              matchCount={matches.length}
+              editButton={isLargeText && editButton}
+              countRef={countRef}
+              clearButtonRef={clearButtonRef}
+              onClearAll={() => setIsConfirmingClear(true)}
+            />
           )}
         </View>
       )}
@@ -171,8 +149,6 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
       />
     </View>
   );
-  const clearMessages = [t("history.clearMessage")];
-  if (hasUnlistedEntries) clearMessages.push(t("history.clearIncludesUnreadable"));
 
   return (
     <FocusScope initialFocusRef={titleRef}>
@@ -203,11 +179,8 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
           />
         )}
       />
-      <ConfirmationDialog
+      <ClearAllDialog
         isVisible={isConfirmingClear}
-        title={t("history.clearQuestion")}
-        message={clearMessages.join(" ")}
-        confirmLabel={t("history.clearAll")}
         onConfirm={() => void clearEntries()}
         onCancel={cancelClear}
       />
@@ -218,16 +191,5 @@ export function HistoryScreen({ onOpenEntry }: HistoryScreenProps) {
 const styles = StyleSheet.create((theme) => ({
   header: { gap: theme.spacing.lg, paddingTop: theme.spacing.sm },
   searchArea: { gap: theme.spacing.sm },
-  countColumn: { gap: theme.spacing.md, paddingVertical: theme.spacing.lg },
-  countRow: {
-    // Aligns the label of Clear all, not the edge of its pressed state, with the list.
-    marginRight: -theme.spacing.md,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    paddingLeft: theme.spacing.xs,
-    paddingBottom: theme.spacing.xs,
-  },
   placeholder: { flexGrow: 1, paddingTop: theme.spacing.xl },
 }));

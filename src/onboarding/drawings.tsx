@@ -13,7 +13,7 @@ export interface DrawingProps {
 /** `.example` is reserved, so a user who scans the illustration contacts nobody. */
 const EXAMPLE_PAYLOAD = "https://brand.example/aqr/oats";
 
-function getOutline(color: string, fill = "none") {
+function getOutlineProps(color: string, fill = "none") {
   return {
     fill,
     stroke: color,
@@ -31,7 +31,14 @@ export function LabelDrawing({ colors }: DrawingProps) {
   const labelSvg = useMemo(() => createExampleLabelSvg(), []);
   return (
     <>
-      <Rect x={68} y={18} width={184} height={184} rx={16} {...getOutline(colors.accent, "#fff")} />
+      <Rect
+        x={68}
+        y={18}
+        width={184}
+        height={184}
+        rx={16}
+        {...getOutlineProps(colors.accent, "#fff")}
+      />
       <G transform="translate(76 26)">
         <SvgXml xml={labelSvg} width={168} height={168} />
       </G>
@@ -40,29 +47,29 @@ export function LabelDrawing({ colors }: DrawingProps) {
 }
 
 export function SweepDrawing({ colors }: DrawingProps) {
-  const packOutline = getOutline(colors.accent, colors.page);
+  const packOutline = getOutlineProps(colors.accent, colors.page);
   return (
     <>
       <Rect x={34} y={38} width={48} height={70} rx={6} {...packOutline} />
       <Path d="M104 108V62l9-16V28h14v18l9 16v46z" {...packOutline} />
       <Rect x={184} y={58} width={44} height={50} rx={10} {...packOutline} />
       <Path d="M244 108V50l10-16h24l10 16v58zM244 50h44" {...packOutline} />
-      <Path d="M22 108h276" {...getOutline(colors.accent)} />
+      <Path d="M22 108h276" {...getOutlineProps(colors.accent)} />
       <Rect
         x={126}
         y={80}
         width={68}
         height={120}
         rx={14}
-        {...getOutline(colors.text, colors.page)}
+        {...getOutlineProps(colors.text, colors.page)}
       />
       <Path
         d="M142 132v-10h10M168 122h10v10M178 148v10h-10M152 158h-10v-10"
-        {...getOutline(colors.accent)}
+        {...getOutlineProps(colors.accent)}
       />
       <Path
         d="M104 160H46l14-14m-14 14 14 14M216 160h58l-14-14m14 14-14 14"
-        {...getOutline(colors.text)}
+        {...getOutlineProps(colors.text)}
       />
     </>
   );
@@ -91,9 +98,9 @@ export function CuesDrawing({ colors }: DrawingProps) {
           fill={colors.accent}
         />
       ))}
-      <Circle cx={264} cy={110} r={28} {...getOutline(colors.text, colors.page)} />
+      <Circle cx={264} cy={110} r={28} {...getOutlineProps(colors.text, colors.page)} />
       <Circle cx={264} cy={110} r={11} fill={colors.accent} />
-      <Path d="M264 72v16M264 132v16" {...getOutline(colors.text)} />
+      <Path d="M264 72v16M264 132v16" {...getOutlineProps(colors.text)} />
     </>
   );
 }
@@ -107,14 +114,17 @@ export function DetailsDrawing({ colors }: DrawingProps) {
         width={108}
         height={184}
         rx={18}
-        {...getOutline(colors.text, colors.page)}
+        {...getOutlineProps(colors.text, colors.page)}
       />
       <Rect x={108} y={42} width={60} height={12} rx={6} fill={colors.text} />
-      <Path d="M110 74h72M110 90h54M110 114h72M110 130h40" {...getOutline(colors.controlBorder)} />
+      <Path
+        d="M110 74h72M110 90h54M110 114h72M110 130h40"
+        {...getOutlineProps(colors.controlBorder)}
+      />
       <Rect x={106} y={158} width={80} height={28} rx={14} fill={colors.accent} />
       <Path
         d="M220 94a24 24 0 0 1 0 32M236 80a44 44 0 0 1 0 60M252 66a64 64 0 0 1 0 88"
-        {...getOutline(colors.accent)}
+        {...getOutlineProps(colors.accent)}
       />
     </>
   );
@@ -129,17 +139,17 @@ export function HistoryDrawing({ colors }: DrawingProps) {
         width={196}
         height={168}
         rx={18}
-        {...getOutline(colors.text, colors.page)}
+        {...getOutlineProps(colors.text, colors.page)}
       />
       {[44, 94, 144].map((y) => (
         <G key={y} transform={`translate(68 ${y})`}>
           <Rect width={32} height={32} rx={9} fill={colors.accent} />
           <Rect x={46} y={3} width={88} height={10} rx={5} fill={colors.text} />
-          <Path d="M48 26h52" {...getOutline(colors.controlBorder)} />
+          <Path d="M48 26h52" {...getOutlineProps(colors.controlBorder)} />
         </G>
       ))}
-      <Circle cx={246} cy={164} r={34} {...getOutline(colors.accent, colors.page)} />
-      <Path d="M246 146v18l13 9" {...getOutline(colors.accent)} />
+      <Circle cx={246} cy={164} r={34} {...getOutlineProps(colors.accent, colors.page)} />
+      <Path d="M246 146v18l13 9" {...getOutlineProps(colors.accent)} />
     </>
   );
 }
@@ -149,13 +159,13 @@ export function PermissionDrawing({ colors }: DrawingProps) {
     <>
       <Path
         d="M96 62h24l14-20h44l14 20h24a18 18 0 0 1 18 18v76a18 18 0 0 1-18 18H96a18 18 0 0 1-18-18V80a18 18 0 0 1 18-18z"
-        {...getOutline(colors.text, colors.page)}
+        {...getOutlineProps(colors.text, colors.page)}
       />
-      <Circle cx={156} cy={116} r={32} {...getOutline(colors.text)} />
+      <Circle cx={156} cy={116} r={32} {...getOutlineProps(colors.text)} />
       <Circle cx={156} cy={116} r={14} fill={colors.accent} />
-      <Path d="M220 152v-10a14 14 0 0 1 28 0v10" {...getOutline(colors.accent, colors.page)} />
+      <Path d="M220 152v-10a14 14 0 0 1 28 0v10" {...getOutlineProps(colors.accent, colors.page)} />
       <Rect x={210} y={150} width={48} height={40} rx={10} fill={colors.accent} />
-      <Path d="M234 165v10" {...getOutline(colors.onAccent)} />
+      <Path d="M234 165v10" {...getOutlineProps(colors.onAccent)} />
     </>
   );
 }

@@ -1,8 +1,8 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import Headphones from "lucide-react-native/icons/headphones";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View, type ScrollView, type Text } from "react-native";
+import { View, type ScrollView, type Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -22,23 +22,7 @@ import {
   INTRODUCTION_PAGES,
   type OnboardingStep,
 } from "./onboarding-steps";
-
-/** Makes Android's Back show the previous page, as the Back button does. */
-function useAndroidBack(
-  previousStep: OnboardingStep | null,
-  setStep: (step: OnboardingStep) => void,
-) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android" || previousStep === null) return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setStep(previousStep);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [previousStep, setStep]),
-  );
-}
+import { useAndroidBack } from "./use-android-back";
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -78,7 +62,7 @@ export function OnboardingScreen() {
   }
 
   const canGoBack = previousStep !== null || isReplay;
-  const isPage = step !== "permission";
+  const isIntroduction = step !== "permission";
   const title = t(`onboarding.${step}.title`);
   const counter = { stepNumber: getStepNumber(step), stepCount: INTRODUCTION_PAGES.length };
   const counterText = t("onboarding.step", counter);
@@ -90,7 +74,7 @@ export function OnboardingScreen() {
       onPress={() => advanceToStep("permission")}
     />
   );
-  const mainButton = isPage ? (
+  const mainButton = isIntroduction ? (
     <Button
       variant="accent"
       label={t("onboarding.next")}
@@ -112,25 +96,25 @@ export function OnboardingScreen() {
         topBar={
           <TopBar
             onBack={canGoBack ? goBack : null}
-            action={isPage && !isLargeText && skipButton}
+            action={isIntroduction && !isLargeText && skipButton}
           />
         }
         footer={
           <>
             {mainButton}
-            {isPage && isLargeText && skipButton}
+            {isIntroduction && isLargeText && skipButton}
           </>
         }
         onAccessibilityEscape={canGoBack ? goBack : undefined}
       >
         <Illustration step={step} />
         <View style={styles.text}>
-          {isPage && <StepCounter text={counterText} {...counter} />}
+          {isIntroduction && <StepCounter text={counterText} {...counter} />}
           <AppText
             ref={titleRef}
             role="heading"
             variant="title"
-            accessibilityLabel={isPage ? `${title}, ${counterText}` : title}
+            accessibilityLabel={isIntroduction ? `${title}, ${counterText}` : title}
           >
             {title}
           </AppText>

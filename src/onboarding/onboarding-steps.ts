@@ -2,19 +2,19 @@ export const INTRODUCTION_PAGES = ["label", "sweep", "cues", "details", "history
 
 export type OnboardingStep = (typeof INTRODUCTION_PAGES)[number] | "permission";
 
-const STEPS: readonly OnboardingStep[] = [...INTRODUCTION_PAGES, "permission"];
+export const ONBOARDING_STEPS: readonly OnboardingStep[] = [...INTRODUCTION_PAGES, "permission"];
 
 /** Returns null before the first step. */
 export function getPreviousStep(step: OnboardingStep): OnboardingStep | null {
-  return STEPS[STEPS.indexOf(step) - 1] ?? null;
+  return ONBOARDING_STEPS[ONBOARDING_STEPS.indexOf(step) - 1] ?? null;
 }
 
 /** The step after the last page, and the one that Skip leads to, is `permission`. */
 export function getNextStep(step: OnboardingStep): OnboardingStep {
-  return STEPS[STEPS.indexOf(step) + 1] ?? "permission";
+  return ONBOARDING_STEPS[ONBOARDING_STEPS.indexOf(step) + 1] ?? "permission";
 }
 
 /** Counts from 1. */
 export function getStepNumber(step: OnboardingStep): number {
-  return STEPS.indexOf(step) + 1;
+  return ONBOARDING_STEPS.indexOf(step) + 1;
 }

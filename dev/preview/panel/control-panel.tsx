@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import type { Conditions } from "../conditions";
 import { getKeys } from "../get-keys";
 import { conditionsStore, setConditions } from "../preview-store";
+import { bindCondition } from "./bind-condition";
 import { CheckboxField, FieldGroup, SelectField, SliderField } from "./fields";
 import { SCENARIO_BASE_CONDITIONS, SCENARIOS } from "./scenarios";
 import { ShelfControls } from "./shelf-controls";
@@ -33,14 +34,6 @@ const LOCALE_OPTIONS: Record<string, string> = {
   "pt-BR": "Portuguese (Brazil)",
   "sv-SE": "Swedish (not supported)",
 };
-
-/** Returns the `value` and `onChange` props of the field for one condition. */
-function bindCondition<Key extends keyof Conditions>(conditions: Conditions, key: Key) {
-  return {
-    value: conditions[key],
-    onChange: (value: Conditions[Key]) => setConditions({ [key]: value }),
-  };
-}
 
 function ScenarioControls() {
   const [instructions, setInstructions] = useState(SCENARIOS.find.instructions);
@@ -188,7 +181,7 @@ export function ControlPanel() {
         </button>
       </header>
       <ScenarioControls />
-      <ShelfControls />
+      <ShelfControls conditions={conditions} />
       <CameraControls conditions={conditions} />
       <DataControls conditions={conditions} />
       <SystemControls conditions={conditions} />

@@ -1,6 +1,7 @@
-import { useStore } from "zustand";
 import type { SampleLabelKey } from "../../samples/sample-catalog";
-import { conditionsStore, setConditions } from "../preview-store";
+import type { Conditions } from "../conditions";
+import { setConditions } from "../preview-store";
+import { bindCondition } from "./bind-condition";
 import { FieldGroup, SelectField, SliderField } from "./fields";
 
 const PACK_OPTIONS: Record<SampleLabelKey | "none", string> = {
@@ -33,9 +34,8 @@ function formatOffset(offset: number, negativeName: string, positiveName: string
   return `${Math.abs(offset).toFixed(2)} ${offset < 0 ? negativeName : positiveName}`;
 }
 
-export function ShelfControls() {
-  const { packs, distanceM, horizontalOffset, verticalOffset, illumination } =
-    useStore(conditionsStore);
+export function ShelfControls({ conditions }: { conditions: Conditions }) {
+  const { packs, distanceM, horizontalOffset, verticalOffset, illumination } = conditions;
 
   function replacePack(index: number, key: SampleLabelKey | "none") {
     const replacement = key === "none" ? [] : [key];
@@ -58,32 +58,28 @@ export function ShelfControls() {
         min={0.12}
         max={3}
         step={0.01}
-        value={distanceM}
         valueText={`${distanceM.toFixed(2)} m`}
-        onChange={(value) => setConditions({ distanceM: value })}
+        {...bindCondition(conditions, "distanceM")}
       />
       <SliderField
         label="Left or right"
         {...OFFSET_RANGE}
-        value={horizontalOffset}
         valueText={formatOffset(horizontalOffset, "left", "right")}
-        onChange={(value) => setConditions({ horizontalOffset: value })}
+        {...bindCondition(conditions, "horizontalOffset")}
       />
       <SliderField
         label="Up or down"
         {...OFFSET_RANGE}
-        value={verticalOffset}
         valueText={formatOffset(verticalOffset, "up", "down")}
-        onChange={(value) => setConditions({ verticalOffset: value })}
+        {...bindCondition(conditions, "verticalOffset")}
       />
       <SliderField
         label="Light"
         min={0}
         max={1}
         step={0.01}
-        value={illumination}
         valueText={`${Math.round(illumination * 100)} %`}
-        onChange={(value) => setConditions({ illumination: value })}
+        {...bindCondition(conditions, "illumination")}
       />
     </FieldGroup>
   );

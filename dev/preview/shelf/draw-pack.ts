@@ -12,7 +12,7 @@ interface Outline {
   neckMm: number;
 }
 
-function getOutline(shape: PackShape, width: number, height: number): Outline {
+function getPackOutline(shape: PackShape, width: number, height: number): Outline {
   const half = width / 2;
   switch (shape) {
     case "box":
@@ -67,7 +67,7 @@ export function drawPack(
   brand: string,
 ): void {
   const { widthMm, heightMm } = design;
-  const outline = getOutline(design.shape, widthMm, heightMm);
+  const outline = getPackOutline(design.shape, widthMm, heightMm);
   const body = new Path2D(outline.body);
   const faceTop = outline.neckMm - heightMm;
 

@@ -14,7 +14,7 @@ import { RowLayout } from "./row-layout";
 
 const DROPDOWN_WIDTH = 172;
 
-export interface PickerOption<Value extends string> {
+interface PickerOption<Value extends string> {
   value: Value;
   label: string;
 }
