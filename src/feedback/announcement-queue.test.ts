@@ -180,6 +180,14 @@ describe("readAloud", () => {
     expect(getSpokenTexts()).toEqual(["One", "Two", "warning"]);
   });
 
+  it("speaks afterwards a warning that it cut off", async () => {
+    const { queue, announceText, clock, getSpokenTexts } = createQueue();
+    announceText("warning", ESSENTIAL);
+    queue.readAloud(PARAGRAPHS);
+    await clock.advance(3000);
+    expect(getSpokenTexts()).toEqual(["warning", "One", "Two", "warning"]);
+  });
+
   it("reads nothing more after stopReading", async () => {
     const { queue, clock, getSpokenTexts } = createQueue();
     queue.readAloud(PARAGRAPHS);

@@ -46,6 +46,7 @@ export function createAnnouncementQueue({
     const utterance = current.utterances.at(index);
     if (!utterance) {
       endPlayback();
+      current.announcement?.onSpoken?.();
       playNext();
       return;
     }
@@ -101,12 +102,13 @@ export function createAnnouncementQueue({
     cancelIntervalTimer = null;
     if (playback || waiting.length === 0 || !system.getState().isForeground) return;
 
-    const delayMs = lastStartMs + ANNOUNCEMENT_INTERVAL_MS - clock.getElapsedMs();
+    const next = waiting.find(({ priority }) => priority === "essential") ?? waiting[0];
+    const startMs = Math.max(lastStartMs + ANNOUNCEMENT_INTERVAL_MS, next.earliestStartMs ?? 0);
+    const delayMs = startMs - clock.getElapsedMs();
     if (delayMs > 0) {
       cancelIntervalTimer = clock.setTimer(playNext, delayMs);
       return;
     }
-    const next = waiting.find(({ priority }) => priority === "essential") ?? waiting[0];
     waiting = waiting.filter((announcement) => announcement !== next);
     const utterances = mergeUtterances(next.getUtterances());
     if (utterances.length > 0) startPlayback(next, utterances);
@@ -154,7 +156,7 @@ export function createAnnouncementQueue({
       playNext();
     },
     readAloud(utterances) {
-      stopPlayback();
+      suspendPlayback();
       startPlayback(null, utterances);
     },
     stopReading() {

@@ -13,6 +13,10 @@ export interface Announcement {
    * in its own language. No parts means that it no longer applies.
    */
   getUtterances(): Utterance[];
+  /** Clock time before which a queued announcement does not start. Those behind it wait too. */
+  earliestStartMs?: number;
+  /** Called when the last part has been spoken, and not when the announcement is cut off. */
+  onSpoken?(): void;
 }
 
 export interface SpeechState {

@@ -11,9 +11,9 @@ import { isCameraActive, type CameraSession } from "./camera-session";
 import { updateSearch, type Search } from "./guidance/search-hints";
 import type { Target } from "./guidance/target";
 import type { TargetSelector } from "./guidance/target-selector";
-import { isTargetStatus } from "./scan-status";
+import { isTargetStatus, type ScanStatus } from "./scan-status";
 import { getScanView, type ScanView } from "./scan-view";
-import { createGuidanceAnnouncer } from "./speech/guidance-announcer";
+import { createGuidanceAnnouncer, type Guidance } from "./speech/guidance-announcer";
 import { createSearchAnnouncer } from "./speech/search-announcer";
 
 /** Timeouts are checked at every frame, and at this interval when frames stop arriving. */
@@ -97,6 +97,12 @@ export function createGuidanceLoop(dependencies: GuidanceLoopDependencies): Guid
     );
   }
 
+  function getGuidance(target: Target | null, status: ScanStatus): Guidance | null {
+    if (!target || !isTargetStatus(status)) return null;
+    const isAcquired = acquisitions.isLatestFor(target.track);
+    return { targetId: target.track.id, band: target.bandRange.band, status, isAcquired };
+  }
+
   function update(detections: readonly Detection[]): void {
     const nowMs = clock.getElapsedMs();
     advanceScene(detections, nowMs);
@@ -108,13 +114,8 @@ export function createGuidanceLoop(dependencies: GuidanceLoopDependencies): Guid
     if (!shallow(view.getState(), nextView)) view.setState(nextView);
     targetDetection.setState(target?.track.detection ?? null, true);
 
-    const { status } = nextView;
-    const isGuiding = target !== null && isTargetStatus(status);
     searchAnnouncer.update(scene, search);
-    guidanceAnnouncer.update(
-      isGuiding ? { targetId: target.track.id, band: target.bandRange.band, status } : null,
-      nowMs,
-    );
+    guidanceAnnouncer.update(getGuidance(target, nextView.status), nowMs);
     dependencies.onUpdated();
   }
 

@@ -1,14 +1,11 @@
-import type { StoreApi } from "zustand/vanilla";
 import type { DetailsStore } from "@/details/details-store";
 import { hasChanges } from "@/history/product-changes";
-import type { Utterance } from "@/services/services";
-import type { Settings } from "@/settings/settings";
 import type { Acquisition, AcquisitionProgress } from "./acquisition/acquisition";
-import type { AcquisitionRegistry } from "./acquisition/acquisition-registry";
 import { isCameraActive, type CameraSession } from "./camera-session";
 import type { TargetSelector } from "./guidance/target-selector";
 import {
   createProductAnnouncer,
+  type ProductAnnouncer,
   type ProductAnnouncerDependencies,
   type ProductSituation,
 } from "./speech/product-announcer";
@@ -16,16 +13,20 @@ import {
 /** After a press, the user counts as working that control for this long, and focus stays on it. */
 const CONTROL_USE_MS = 3000;
 
+interface Presentation {
+  acquisition: Acquisition;
+  progress: AcquisitionProgress;
+  sightingCount: number;
+}
+
 /** Turns the progress of acquisitions into speech, focus moves and the opening of Details. */
-export interface ResultPresenter {
+export interface ResultPresenter extends Pick<ProductAnnouncer, "getLatestSpeech"> {
   update(): void;
   /** Call for every step of every acquisition, before `update`. */
   handleProgress(acquisition: Acquisition): void;
   /** Call when the user presses a control that stays on screen. */
   reportControlUse(): void;
   openDetails(): void;
-  /** Returns the latest product or error for the caller to speak now. */
-  takeUtterances(): Utterance[];
   reset(): void;
 }
 
@@ -33,21 +34,18 @@ export interface ResultPresenterDependencies extends Omit<
   ProductAnnouncerDependencies,
   "getSituation"
 > {
-  settings: StoreApi<Settings>;
   details: Pick<DetailsStore, "showScannedProduct" | "updateScannedProduct">;
-  acquisitions: AcquisitionRegistry;
   cameraSession: CameraSession;
   targetSelector: TargetSelector;
   navigateToDetails(): void;
   focusOpenButton(): void;
-  showWarning(topic: string, utterances: Utterance[]): void;
 }
 
 export function createResultPresenter(dependencies: ResultPresenterDependencies): ResultPresenter {
   const { clock, system, settings, details, acquisitions, cameraSession, targetSelector } =
     dependencies;
   const announcer = createProductAnnouncer({ ...dependencies, getSituation });
-  let presented: { acquisition: Acquisition; progress: AcquisitionProgress } | null = null;
+  let presented: Presentation | null = null;
   const announcedAcquisitions = new WeakSet<Acquisition>();
   let lastControlUseMs = -Infinity;
   let isFocusOnOpen = false;
@@ -60,9 +58,11 @@ export function createResultPresenter(dependencies: ResultPresenterDependencies)
 
   function getSituation(): ProductSituation {
     const canDoubleTap = isFocusOnOpen || !system.getState().isScreenReaderEnabled;
+    const { isVisible } = cameraSession.store.getState();
+    const isInDetails = !isVisible && acquisitions.getLatest()?.hasOpenedDetails === true;
     return {
-      isAnotherCodeTarget: getTargetRelation() === "other",
-      doesDoubleTapOpen: canDoubleTap && cameraSession.store.getState().isVisible,
+      isLastScanned: !isInDetails && !acquisitions.isLatestConfirmed(clock.getElapsedMs()),
+      doesDoubleTapOpen: canDoubleTap && isVisible,
     };
   }
 
@@ -100,18 +100,23 @@ export function createResultPresenter(dependencies: ResultPresenterDependencies)
     const { isVisible } = cameraSession.store.getState();
     if (!isVisible) isFocusOnOpen = false;
     const acquisition = acquisitions.getLatest();
-    if (!acquisition || acquisition.progress === presented?.progress) return;
+    if (!acquisition) return;
     const { progress } = acquisition;
-    const previous = presented?.acquisition === acquisition ? presented.progress : null;
+    const sightingCount = acquisitions.getSightingCount();
+    const isSameAcquisition = presented?.acquisition === acquisition;
+    // A code that returns as the target is named again, since the user cannot tell that it has.
+    const previous =
+      isSameAcquisition && presented?.sightingCount === sightingCount ? presented.progress : null;
+    if (progress === previous) return;
     // A new result waits for the user's return, unless Details already shows its product.
     const isFollowed = previous?.state === "ready" || acquisition.hasOpenedDetails;
     if (!isVisible && !isFollowed) return;
 
-    presented = { acquisition, progress };
+    presented = { acquisition, progress, sightingCount };
+    if (!isSameAcquisition) announcer.handleLatestChange();
     if (shouldOpenDetails(acquisition)) openDetails();
     if (previous?.state === "ready") announcer.announceUpdate(acquisition, previous);
     else if (progress.state === "ready" || progress.state === "error") presentResult(acquisition);
-    else announcer.cancel();
   }
 
   return {
@@ -119,15 +124,14 @@ export function createResultPresenter(dependencies: ResultPresenterDependencies)
     openDetails,
 
     handleProgress(acquisition) {
-      const { progress, code } = acquisition;
+      const { progress } = acquisition;
       if (progress.state !== "ready") return;
       details.updateScannedProduct(progress.resolved);
       // The user may have put the pack in their basket on the word of the saved copy.
       const isEarlier =
         announcedAcquisitions.has(acquisition) && acquisition !== acquisitions.getLatest();
       if (isEarlier && hasChanges(progress.resolved.changes)) {
-        const utterances = announcer.getEarlierProductUtterances(progress);
-        dependencies.showWarning(`scan.changed.${code.codeId}`, utterances);
+        announcer.announceEarlierProduct(acquisition);
       }
     },
 
@@ -136,14 +140,11 @@ export function createResultPresenter(dependencies: ResultPresenterDependencies)
       isFocusOnOpen = false;
     },
 
-    takeUtterances() {
-      const acquisition = acquisitions.getLatest();
-      return acquisition ? announcer.takeUtterances(acquisition) : [];
-    },
+    getLatestSpeech: announcer.getLatestSpeech,
 
     reset() {
       presented = null;
-      announcer.cancel();
+      announcer.reset();
     },
   };
 }

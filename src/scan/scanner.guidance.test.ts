@@ -155,6 +155,12 @@ describe("several codes", () => {
     expect(scan.getView().status).toMatchObject({ category: "food", productCount: 3 });
   });
 
+  it("tracks the most central of packs at the same distance", async () => {
+    const scan = createScannerHarness();
+    await scan.showCodes([FOOD, { ...MEDICINE, distanceM: 1.02 }, { ...DRINK, distanceM: 0.99 }]);
+    expect(scan.getView().status).toMatchObject({ category: "medicine" });
+  });
+
   it.each([
     [0.9, "food"],
     [0.7, "drink"],

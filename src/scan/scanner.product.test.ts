@@ -121,7 +121,9 @@ describe("lowering the phone", () => {
     scan.contentClient.setConditions({ delayMs: 5000 });
     await scan.showCodes([OATS], 500);
     await scan.showCodes([], 6000);
-    expect(scan.getSpokenTexts().at(-1)).toBe(`${getName("oats")}. Double tap to open details`);
+    expect(scan.getSpokenTexts().at(-1)).toBe(
+      `Last scanned: ${getName("oats")}. Double tap to open details`,
+    );
   });
 
   it("marks that product as the last scanned when another code is the target", async () => {

@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Detection } from "@/detection/detection";
 import type { FrameResult } from "@/detection/detector";
 import type { DetailsStore } from "@/details/details-store";
-import type { Announcement } from "@/feedback/announcement";
 import type { Feedback } from "@/feedback/feedback";
 import { joinSentences } from "@/feedback/join-sentences";
 import type { History } from "@/history/history";
@@ -26,11 +25,18 @@ const REPLY_TOPIC = "scan.reply";
 /** Long enough to read three positions on a braille display. */
 const MESSAGE_DURATION_MS = 15_000;
 
+/** The text of an announcement that nothing else on screen shows. */
+interface ScanMessage {
+  /** `reply` answers a press. `earlierScans` lists products that a different code has overtaken. */
+  kind: "reply" | "earlierScans";
+  severity: "info" | "warning";
+  text: string;
+}
+
 export interface ScanAccessibility {
   /** The status that the status line's accessibility label states. It can lag `ScanView.status`. */
   labelStatus: ScanStatus;
-  /** The text of an announcement that nothing else on screen shows. */
-  message: { text: string; severity: "info" | "warning" } | null;
+  message: ScanMessage | null;
   /** Increases each time that screen reader focus should move to Open. */
   openFocusCount: number;
 }
@@ -84,10 +90,7 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     ...parts,
     focusOpenButton: () =>
       accessibility.setState(({ openFocusCount }) => ({ openFocusCount: openFocusCount + 1 })),
-    showWarning(topic, utterances) {
-      showMessage([utterances], "warning");
-      announce({ topic, delivery: "queue" }, utterances);
-    },
+    showEarlierScans: (lines, severity) => showMessage(lines, { kind: "earlierScans", severity }),
   });
   const loop = createGuidanceLoop({ ...parts, onUpdated: handleUpdate });
   const accessibility = createStore<ScanAccessibility>(() => ({
@@ -113,16 +116,18 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     else updateLabel();
   }
 
-  function announce(options: Pick<Announcement, "topic" | "delivery">, utterances: Utterance[]) {
-    announcements.announce({ ...options, priority: "essential", getUtterances: () => utterances });
-  }
-
   function createUtterances(sentences: readonly string[]): Utterance[] {
     return sentences.map((text) => ({ text, language: i18n.language }));
   }
 
-  function reply(utterances: Utterance[]): void {
-    announce({ topic: REPLY_TOPIC, delivery: "interrupt" }, utterances);
+  function reply(utterances: Utterance[], onSpoken?: () => void): void {
+    announcements.announce({
+      topic: REPLY_TOPIC,
+      priority: "essential",
+      delivery: "interrupt",
+      getUtterances: () => utterances,
+      onSpoken,
+    });
   }
 
   function clearMessage(): void {
@@ -130,15 +135,15 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     if (accessibility.getState().message) accessibility.setState({ message: null });
   }
 
-  function showMessage(lines: readonly Utterance[][], severity: "info" | "warning"): void {
+  function showMessage(lines: readonly Utterance[][], options: Omit<ScanMessage, "text">): void {
     cancelMessageTimer?.();
     cancelMessageTimer = clock.setTimer(clearMessage, MESSAGE_DURATION_MS);
     const text = lines.map((line) => joinSentences(line.map((part) => part.text))).join("\n");
-    accessibility.setState({ message: { text, severity } });
+    accessibility.setState({ message: { ...options, text } });
   }
 
   function replyWithMessage(lines: readonly Utterance[][]): void {
-    showMessage(lines, "info");
+    showMessage(lines, { kind: "reply", severity: "info" });
     reply(lines.flat());
   }
 
@@ -161,7 +166,8 @@ export function createScanner(dependencies: ScannerDependencies): Scanner {
     }
     if (hint) sentences.push(i18n.t(`scan.hint.${hint}`));
     if (isLoading) sentences.push(i18n.t("scan.loading"));
-    reply([...presenter.takeUtterances(), ...createUtterances(sentences)]);
+    const { utterances, onSpoken } = presenter.getLatestSpeech();
+    reply([...utterances, ...createUtterances(sentences)], onSpoken);
   }
 
   function describeView(): void {

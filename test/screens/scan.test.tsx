@@ -46,6 +46,19 @@ describe("reading order", () => {
     ]);
   });
 
+  test("with an overtaken product: its alert follows the current product", async () => {
+    const app = await renderScan({ settings: { allergenAlerts: ["milk"] } });
+    const chocolate = { label: SAMPLE_LABELS.chocolate, distanceM: 0.4, trackId: 9 };
+    await app.showCodes([chocolate], 400);
+    await app.showCodes([OATS], 3000);
+    expect(getReadingOrder().slice(4, 8)).toEqual([
+      "group: Porridge oats. Millbrook Meadow, 500 g",
+      "text: Not mentioned: milk",
+      "text: Scanned earlier: Hazelnut milk chocolate. Contains milk",
+      "button: Open Porridge oats",
+    ]);
+  });
+
   test("after a failure: the message, then Retry", async () => {
     const app = await renderScan();
     app.contentClient.setConditions({ errorKind: "network" });

@@ -1,7 +1,9 @@
 import type { DecodedCode } from "@/label-format/decoded-code";
 import type { Scene } from "../guidance/target-selector";
-import { LOSS_TIMEOUT_MS, type Track } from "../guidance/tracks";
+import { IN_VIEW_TIMEOUT_MS, LOSS_TIMEOUT_MS, type Track } from "../guidance/tracks";
 import {
+  getCodeKey,
+  hasSameCode,
   startAcquisition,
   type Acquisition,
   type AcquisitionDependencies,
@@ -33,6 +35,10 @@ export interface AcquisitionRegistry {
   getLatest(): Acquisition | null;
   /** Whether `getLatest` is the acquisition of this target. */
   isLatestFor(targetTrack: Track): boolean;
+  /** Whether the target has just been decoded as `getLatest`. Stricter than `isLatestFor`. */
+  isLatestConfirmed(nowMs: number): boolean;
+  /** Increases when a decoded code is the target again, after a loss or after another target. */
+  getSightingCount(): number;
   getOpenableProduct(): OpenableProduct | null;
   findAcquisition(code: DecodedCode): Acquisition | null;
   /** Continues an acquisition through Details, also one that ended when the phone was lowered. */
@@ -40,11 +46,6 @@ export interface AcquisitionRegistry {
   endAll(): void;
   /** Ends every acquisition and cancels every fetch. */
   clear(): void;
-}
-
-/** Includes the dates: another pack of the same product may be past its use-by date. */
-function getCodeKey({ contentUrl, packDates }: DecodedCode): string {
-  return `${contentUrl} ${packDates.useBy} ${packDates.bestBefore}`;
 }
 
 export function createAcquisitionRegistry(
@@ -56,6 +57,9 @@ export function createAcquisitionRegistry(
   let latest: Acquisition | null = null;
   /** Where `latest` was last decoded. The track stays its own while briefly undecoded. */
   let latestTrackId: number | null = null;
+  /** When `latest` was last decoded as the target. Null once the guidance has left it. */
+  let latestDecodedMs: number | null = null;
+  let sightingCount = 0;
   /** Keeps Open available while a new acquisition of the same code loads. */
   let previousProduct: OpenableProduct | null = null;
 
@@ -85,8 +89,7 @@ export function createAcquisitionRegistry(
 
   function setLatest(acquisition: Acquisition): void {
     if (latest && latest !== acquisition) {
-      const isSameCode = getCodeKey(latest.code) === getCodeKey(acquisition.code);
-      previousProduct = isSameCode ? getOpenableProduct() : null;
+      previousProduct = hasSameCode(latest, acquisition) ? getOpenableProduct() : null;
       if (findAcquisition(latest.code) !== latest) releaseAcquisition(latest);
     }
     latest = acquisition;
@@ -106,6 +109,23 @@ export function createAcquisitionRegistry(
     return acquisition;
   }
 
+  function followTarget(track: Track | undefined, nowMs: number): void {
+    const code = track?.detection.code;
+    if (code) {
+      setLatest(findAcquisition(code) ?? acquireCode(code, track.lastSeenMs));
+      if (latestDecodedMs === null) sightingCount++;
+      latestTrackId = track.id;
+      latestDecodedMs = track.lastSeenMs;
+      return;
+    }
+    const isOtherTrack = track && latestTrackId !== null && track.id !== latestTrackId;
+    const isTimedOut = latestDecodedMs !== null && nowMs - latestDecodedMs >= LOSS_TIMEOUT_MS;
+    if (isOtherTrack || isTimedOut) {
+      latestTrackId = null;
+      latestDecodedMs = null;
+    }
+  }
+
   function endAll(): void {
     for (const [key, entry] of entries) endAcquisition(key, entry);
   }
@@ -120,19 +140,12 @@ export function createAcquisitionRegistry(
         const entry = detection.code && entries.get(getCodeKey(detection.code));
         if (entry) entry.lastSeenMs = Math.max(entry.lastSeenMs, lastSeenMs);
       }
-
-      const code = target?.track.detection.code;
-      const latestEntry = latest && entries.get(getCodeKey(latest.code));
-      if (code) {
-        setLatest(findAcquisition(code) ?? acquireCode(code, target.track.lastSeenMs));
-        latestTrackId = target.track.id;
-      } else if (!latestEntry || nowMs - latestEntry.lastSeenMs >= LOSS_TIMEOUT_MS) {
-        latestTrackId = null;
-      }
+      followTarget(target?.track, nowMs);
     },
 
     resume(nowMs) {
       latestTrackId = null;
+      if (latestDecodedMs !== null) latestDecodedMs = nowMs;
       for (const entry of entries.values()) {
         entry.lastSeenMs = nowMs;
         if (entry.holdUntilMs === Infinity) entry.holdUntilMs = nowMs + DETAILS_HOLD_MS;
@@ -141,6 +154,11 @@ export function createAcquisitionRegistry(
 
     getLatest: () => latest,
     isLatestFor: ({ id }) => id === latestTrackId,
+    isLatestConfirmed: (nowMs) =>
+      latestTrackId !== null &&
+      latestDecodedMs !== null &&
+      nowMs - latestDecodedMs < IN_VIEW_TIMEOUT_MS,
+    getSightingCount: () => sightingCount,
     getOpenableProduct,
     findAcquisition,
 

@@ -43,6 +43,15 @@ export interface AcquisitionDependencies {
   onProgress(acquisition: Acquisition): void;
 }
 
+/** Includes the dates: another pack of the same product may be past its use-by date. */
+export function getCodeKey({ contentUrl, packDates }: DecodedCode): string {
+  return `${contentUrl} ${packDates.useBy} ${packDates.bestBefore}`;
+}
+
+export function hasSameCode(first: Acquisition, second: Acquisition): boolean {
+  return getCodeKey(first.code) === getCodeKey(second.code);
+}
+
 export function startAcquisition(
   code: DecodedCode,
   { contentClient, history, i18n, onProgress }: AcquisitionDependencies,

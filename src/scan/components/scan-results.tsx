@@ -35,7 +35,7 @@ export function ScanResults({ scanner, isOverlay }: ScanResultsProps) {
 
   return (
     <View style={[styles.results, !isOverlay && styles.divided]}>
-      {message && <Banner {...message} icon={message.severity === "info" ? ScanEye : undefined} />}
+      {message?.kind === "reply" && <Banner severity="info" icon={ScanEye} text={message.text} />}
       {hint && (
         <Banner
           severity="info"
@@ -52,6 +52,9 @@ export function ScanResults({ scanner, isOverlay }: ScanResultsProps) {
           {isOverlay && <Spinner />}
           <AppText variant="strong">{t("scan.loading")}</AppText>
         </View>
+      )}
+      {message?.kind === "earlierScans" && (
+        <Banner severity={message.severity} text={message.text} />
       )}
     </View>
   );

@@ -13,6 +13,9 @@ import {
 /** Two estimates can each be 10 % off, so a smaller difference does not show which is nearer. */
 const CLEARLY_NEARER_RATIO = 0.8;
 
+/** Packs on one shelf front differ by less than this, and only noise would rank them. */
+const EQUAL_DISTANCE_RATIO = 1.05;
+
 /** A newly found code needs this long for its width and its smoothed distance to be known. */
 const CHALLENGER_MIN_AGE_MS = 300;
 
@@ -49,6 +52,19 @@ function isClearlyNearer(challenger: Track, current: Track): boolean {
   );
 }
 
+function getOffsetFromCentre({ detection }: Track): number {
+  return Math.hypot(detection.horizontalOffset, detection.verticalOffset);
+}
+
+/** Among tracks at the same distance, returns the one that the user is pointing at. */
+function findNearestTrack(tracks: readonly Track[]): Track | undefined {
+  const minDistanceM = Math.min(...tracks.map(({ distanceM }) => distanceM));
+  return tracks
+    .filter(({ distanceM }) => distanceM <= minDistanceM * EQUAL_DISTANCE_RATIO)
+    .sort((first, second) => getOffsetFromCentre(first) - getOffsetFromCentre(second))
+    .at(0);
+}
+
 export function createTargetSelector(): TargetSelector {
   let tracks: Track[] = [];
   let scene = EMPTY_SCENE;
@@ -72,8 +88,8 @@ export function createTargetSelector(): TargetSelector {
 
     update(detections, nowMs) {
       tracks = updateTracks(tracks, detections, nowMs);
-      const candidates = sortByDistance(tracks.filter(isProductCode));
-      const nearest = candidates.find((track) => isInView(track, nowMs));
+      const candidates = tracks.filter(isProductCode);
+      const nearest = findNearestTrack(candidates.filter((track) => isInView(track, nowMs)));
       const current = candidates.find(({ id }) => id === scene.target?.track.id);
       if (!current) cycleOrder = [];
 

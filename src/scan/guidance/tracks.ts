@@ -4,7 +4,7 @@ import type { Detection } from "@/detection/detection";
 export const LOSS_TIMEOUT_MS = 1500;
 
 /** A code that the detector misses for less than this still counts as in view. */
-const IN_VIEW_TIMEOUT_MS = 500;
+export const IN_VIEW_TIMEOUT_MS = 500;
 
 const SMOOTHING_TIME_CONSTANT_MS = 150;
 

@@ -18,10 +18,12 @@ const CATEGORY_TIMEOUT_MS = 500;
 const BAND_SETTLING_MS = 300;
 
 /** The target, as far as speech is concerned. */
-interface Guidance {
+export interface Guidance {
   targetId: number;
   band: DistanceBand;
   status: TargetStatus;
+  /** Whether the target is the code that was decoded last. */
+  isAcquired: boolean;
 }
 
 /** What the user has heard about the target. */
@@ -56,11 +58,16 @@ export function createGuidanceAnnouncer({
   let targetStartMs = 0;
   let bandStartMs = 0;
   let isWaiting = false;
+  /** The cues have moved from a decoded code to an undecoded one, and the user has not heard it. */
+  let hasLeftDecodedCode = false;
   let nextDelivery: Announcement["delivery"] = "queue";
 
   /** Returns the most important thing that the user has not heard, or null. */
-  function getNews({ band, status }: Guidance): "position" | "moveBack" | "direction" | null {
-    if (spoken?.band !== band) return "position";
+  function getUnspokenChange({
+    band,
+    status,
+  }: Guidance): "position" | "moveBack" | "direction" | null {
+    if (spoken?.band !== band || hasLeftDecodedCode) return "position";
     // Only a neighbouring pack that took over the track can change a known category.
     if (spoken.category && status.category && spoken.category !== status.category) {
       return "position";
@@ -79,15 +86,21 @@ export function createGuidanceAnnouncer({
     const position = settings.getState().spokenDirections
       ? formatPosition(status, i18n)
       : formatDistance(status.distance, status.units, i18n);
-    const sentence = `${formatCategory(category, i18n)}, ${position}`;
-    return isMoveBack ? [sentence, i18n.t("scan.status.moveBack")] : [sentence];
+    const categoryName = formatCategory(category, i18n);
+    // The usual sentence would be taken for a new distance to the product that was named.
+    const sentences = hasLeftDecodedCode
+      ? [i18n.t("scan.status.codeFound", { position: formatPosition(status, i18n) }), categoryName]
+      : [`${categoryName}, ${position}`];
+    if (isMoveBack) sentences.push(i18n.t("scan.status.moveBack"));
+    hasLeftDecodedCode = false;
+    return sentences;
   }
 
-  function takeNews(): string[] {
-    const news = current && getNews(current);
-    if (!current || !news) return [];
-    if (news === "position" || !spoken) return takeSentences();
-    if (news === "moveBack") {
+  function takeChangeSentences(): string[] {
+    const change = current && getUnspokenChange(current);
+    if (!current || !change) return [];
+    if (change === "position" || !spoken) return takeSentences();
+    if (change === "moveBack") {
       spoken.isMoveBack = true;
       return [i18n.t("scan.status.moveBack")];
     }
@@ -102,7 +115,7 @@ export function createGuidanceAnnouncer({
 
   function getUtterances() {
     isWaiting = false;
-    return takeNews().map((text) => ({ text, language: i18n.language }));
+    return takeChangeSentences().map((text) => ({ text, language: i18n.language }));
   }
 
   return {
@@ -120,9 +133,12 @@ export function createGuidanceAnnouncer({
         announcements.cancel(TOPIC);
       }
       if (!guidance) nextDelivery = "queue";
+      if (!guidance || guidance.isAcquired) hasLeftDecodedCode = false;
+      else if (previous?.isAcquired) hasLeftDecodedCode = true;
       if (guidance?.band !== previous?.band) bandStartMs = nowMs;
       if (spoken && guidance?.status.kind !== "moveBack") spoken.isMoveBack = false;
-      if (!guidance || isWaiting || !getNews(guidance) || !isSettled(guidance, nowMs)) return;
+      if (!guidance || isWaiting || !getUnspokenChange(guidance) || !isSettled(guidance, nowMs))
+        return;
 
       const delivery = nextDelivery;
       nextDelivery = "queue";
