@@ -62,6 +62,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.lg,
   },
   column: { alignItems: "flex-start", gap: theme.spacing.md, padding: theme.spacing.md },
-  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH },
+  // Yoga ignores the `flexBasis` of a row's only flexible child, so that would never wrap.
+  rowText: { flex: 1, minWidth: MIN_LABEL_WIDTH },
   columnText: { alignSelf: "stretch" },
 }));
