@@ -121,6 +121,21 @@ it("keeps its invariants, and keeps working, after any sequence of events", asyn
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
+it("speaks the name of every product that Scan has shown", async () => {
+  const property = fc.asyncProperty(fc.array(steps, { maxLength: 15 }), async (stepList) => {
+    const scan = createScannerHarness();
+    const shownNames = new Set();
+    scan.scanner.view.subscribe(({ state }) => {
+      if (state === "ready") shownNames.add(scan.getProductName());
+    });
+    await runSteps(scan, stepList);
+    ACTIONS.resumeScanning(scan);
+    await scan.showCodes([], 20_000);
+    for (const name of shownNames) expect(scan.getSpokenTexts().join()).toContain(name);
+  });
+  await fc.assert(property, { seed: 2, numRuns: 60 });
+});
+
 it("leaks nothing in a simulated hour of backgrounding, permission changes and failures", async () => {
   const scan = createScannerHarness();
   await runSteps(scan, fc.sample(steps, { seed: 1, numRuns: 1800 }));

@@ -34,6 +34,8 @@ interface SpokenGuidance {
   isMoveBack: boolean;
 }
 
+type GuidanceChange = "position" | "moveBack" | "direction";
+
 export interface GuidanceAnnouncer {
   update(guidance: Guidance | null, nowMs: number): void;
   /** Makes the next announcement the answer to a press, which does not wait for other speech. */
@@ -63,10 +65,7 @@ export function createGuidanceAnnouncer({
   let nextDelivery: Announcement["delivery"] = "queue";
 
   /** Returns the most important thing that the user has not heard, or null. */
-  function getUnspokenChange({
-    band,
-    status,
-  }: Guidance): "position" | "moveBack" | "direction" | null {
+  function getUnspokenChange({ band, status }: Guidance): GuidanceChange | null {
     if (spoken?.band !== band || hasLeftDecodedCode) return "position";
     // Only a neighbouring pack that took over the track can change a known category.
     if (spoken.category && status.category && spoken.category !== status.category) {
