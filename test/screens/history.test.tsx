@@ -182,8 +182,7 @@ describe("Clear all", () => {
   test("moves focus to the empty-state text when confirmed", async () => {
     const app = await renderHistory([OATS, TEA]);
     await app.press("Clear all");
-    fireEvent.press(screen.getAllByRole("button", { name: "Clear all" }).at(-1));
-    await app.settle();
+    await app.press("Clear all");
     expect(getFocusedLabel(app)).toBe(EMPTY_TEXT);
   });
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, within } from "expo-router/testing-library";
 import { Profiler } from "react";
 import { createAppModel } from "@/bootstrap/app-model";
 import { AppProviders } from "@/bootstrap/app-providers";
 import type { FrameResult } from "@/detection/detector";
 import { createScriptedFrame } from "../../dev/fakes/fake-detector";
 import { createFakeServices, type FakeServicesOptions } from "../fakes/fake-services";
+import { getActiveRoot } from "./screen-reader";
 
 const FRAME_INTERVAL_MS = 100;
 /** Long enough for a delayed focus move. */
@@ -61,7 +62,7 @@ export async function renderApp(options: AppOptions = {}) {
     showCodes: (codes: Parameters<typeof createScriptedFrame>[0], durationMs = 3000) =>
       showFrames(() => createScriptedFrame(codes), durationMs),
     async press(name: string | RegExp, role = "button") {
-      fireEvent.press(screen.getByRole(role, { name }));
+      fireEvent.press(within(getActiveRoot()).getByRole(role, { name }));
       await settle();
     },
   };

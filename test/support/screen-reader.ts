@@ -41,10 +41,15 @@ function listElements(node) {
   return node.children.flatMap(listElements);
 }
 
+/** Returns the open dialog, which blocks the screen behind it, or else the whole screen. */
+export function getActiveRoot() {
+  const [dialog] = screen.UNSAFE_root.findAll((node) => node.type === "Modal");
+  return dialog ?? screen.UNSAFE_root;
+}
+
 /** Returns each stop of a swipe through the screen, or its open dialog, as `role: label (states)`. */
 export function getReadingOrder() {
-  const [dialog] = screen.UNSAFE_root.findAll((node) => node.type === "Modal");
-  return listElements(dialog ?? screen.UNSAFE_root);
+  return listElements(getActiveRoot());
 }
 
 /** Returns the label of the element that the app last moved screen reader focus to. */
