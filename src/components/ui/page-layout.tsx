@@ -6,7 +6,7 @@ import { SPACING } from "@/styles/themes";
 import { useIsLargeText } from "@/styles/use-large-text";
 
 /** The parts of a page that its scrolling container must place before and after its content. */
-export interface ScrollSlots {
+interface ScrollSlots {
   header: ReactNode;
   footer: ReactNode;
   contentContainerStyle: typeof CONTENT_CONTAINER_STYLE;
