@@ -9,16 +9,16 @@ import { createTracker } from "./tracker";
 import { spendPart, type WorkBudget } from "./work-budget";
 
 /** About 30 ms on Hermes, whatever the frame's size. */
-const FRAME_WORK = 950_000;
+const FRAME_WORK = 850_000;
 const MAX_FOLLOW_WORK = 500_000;
 /** A decoding attempt runs to its end once started, and takes about this much. */
-const DECODE_WORK = 150_000;
+const DECODE_WORK = 200_000;
 /** Any positive budget starts one attempt, so decoding goes on however many codes are followed. */
 const MIN_DECODE_BUDGET = 1;
 /** Searching goes on too, however many codes wait to be decoded. */
-const MIN_SEARCH_WORK = 250_000;
+const MIN_SEARCH_WORK = 200_000;
 /** The marker search needs far more rows, because it finds codes at a quarter of the size. */
-const MARKER_SEARCH_SHARE = 0.72;
+const MARKER_SEARCH_SHARE = 0.75;
 
 /** Tracks take turns, nearest first. */
 function compareReadPriority(a: Track, b: Track): number {
