@@ -20,6 +20,9 @@ export async function openState(
 ): Promise<AppDriver> {
   const app = await preview.launchApp(state, variant);
   await state.runSteps(app);
+  // react-native-web gives a modal its role when its fade ends, which takes real time.
+  const fadingModal = app.page.locator("[aria-modal]:not([role=dialog])");
+  await fadingModal.waitFor({ state: "detached" });
   // A finger leaves no hover state behind.
   await app.page.mouse.move(0, 0);
   await app.advanceTime(SETTLE_TIME_MS);
