@@ -30,4 +30,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // With a cold cache, a worker's first test transforms the whole app.
+  testTimeout: 300_000,
+};

@@ -176,6 +176,16 @@ export const scanStates: AppState[] = [
     },
   },
   {
+    name: "scan-earlier-alert",
+    settings: { allergenAlerts: ["milk"] },
+    conditions: { ...IN_REACH, packs: ["chocolate"] },
+    async runSteps(app) {
+      await app.waitForText(app.getProductName("chocolate"));
+      await app.setConditions({ packs: ["oats"] });
+      await app.waitForText(app.t("scan.scannedEarlier"));
+    },
+  },
+  {
     name: "scan-ordinary-code",
     conditions: { ...IN_REACH, packs: ["website"] },
     runSteps: (app) => app.waitForSpeech(app.t("scan.status.ordinaryCode")),
