@@ -22,7 +22,7 @@ export function createMarkerSighting(frame: LumaFrame, marker: Marker): Sighting
 export function createQrSighting(frame: LumaFrame, plainQr: PlainQr, budget: WorkBudget): Sighting {
   const { corners } = plainQr;
   const marker = fitMarker(frame, createWarpFromCorners(corners), budget);
-  if (marker !== null) return createMarkerSighting(frame, marker);
+  if (marker?.isCertain) return createMarkerSighting(frame, marker);
   return { kind: "plain", plainQr, corners, sideLengthPx: getSideLengthPx(corners, frame) };
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createLabel, createPlainQrLabel } from "@/label-format/label";
 import {
   detectSteadily,
+  OATS_LABEL,
   OATS_PAYLOAD,
   placeLabel,
   renderLabels,
@@ -109,6 +110,13 @@ describe("tracking", () => {
     const frames = detectClip(Array.from({ length: 8 }, () => labels));
     expect(frames.at(-1)).toHaveLength(20);
     expect(getTrackIds(frames)).toHaveLength(20);
+  });
+
+  it("follows a marker with two misprinted links, but does not start a track from it", () => {
+    const label = { ...OATS_LABEL, linkPattern: OATS_LABEL.linkPattern ^ 0b101 };
+    const doubtful = [placeLabel(24, { label })];
+    const frames = detectClip([doubtful, [placeLabel(24)], doubtful]);
+    expect(frames.map((codes) => codes.length)).toEqual([0, 1, 1]);
   });
 
   it("does not reuse an identity after a reset", () => {

@@ -57,6 +57,11 @@ function getSearchWindow(track: Track) {
   return { region: { x, y, w: 2 * reach, h: 2 * reach }, qrWidthPx: sideLengthPx };
 }
 
+/** Printed text can reach a doubtful reading by chance, so one may only continue a track. */
+function canStartTrack(sighting: Sighting): boolean {
+  return sighting.kind === "plain" || sighting.marker.isCertain;
+}
+
 function isSamePosition(a: Sighting, b: Sighting): boolean {
   const shift = getShift(a, b);
   return Math.hypot(shift.x, shift.y) < Math.min(a.sideLengthPx, b.sideLengthPx) / 2;
@@ -104,7 +109,8 @@ export function createTracker(): Tracker {
     for (const sighting of sightings) {
       const occupant = findOccupant(sighting);
       if (occupant !== undefined) addMarker(occupant, sighting);
-      else if (hasRoomFor(sighting)) tracks.push(createTrack(nextTrackId++, sighting));
+      else if (canStartTrack(sighting) && hasRoomFor(sighting))
+        tracks.push(createTrack(nextTrackId++, sighting));
     }
   }
 

@@ -38,16 +38,16 @@ const MIN_CHORD_LENGTH = 15;
 const MIN_LENGTH_PER_RUN = 2;
 const MAX_LENGTH_PER_RUN = 14;
 /** Both ends lie on the same paper, but a can is not evenly lit. */
-const MAX_WHITE_RATIO = 1.27;
+const MAX_WHITE_RATIO = 1.22;
 /** The middle of the quiet zone and of the ring, in chord lengths from the chord's end. */
 const BAND_CENTER_OFFSET = 0.055;
 const MIN_QUIET_LEVEL = 0.68;
 /** A QR is half ink, which blurs to 0.55 to 0.9 of the paper's luma, by tone curve and exposure. */
-const MAX_MEAN_LEVEL = 0.93;
+const MAX_MEAN_LEVEL = 0.9;
 const MIN_BLURRED_MEAN_LEVEL = 0.5;
 const MIN_RESOLVED_MEAN_LEVEL = 0.45;
-/** No single sample of a blurred QR is darker. */
-const MIN_BLURRED_LEVEL = 0.38;
+/** Above this, single modules get as dark as the ring. */
+const MAX_BLURRED_VISIBILITY = 0.6;
 const INTERIOR_SAMPLE_COUNT = 8;
 /** The samples cover this share of the chord, which keeps them off the quiet zone. */
 const INTERIOR_SHARE = 0.64;
@@ -102,11 +102,15 @@ function measureQrLevel(data: Uint8Array, first: number, last: number, white: nu
   const length = last - first + 1;
   const offset = (length * BAND_CENTER_OFFSET) | 0;
   const ringLimit = white * MAX_RING_LEVEL;
-  if (data[first - 1 - offset] > ringLimit || data[last + 1 + offset] > ringLimit) return 0;
+  const leftRing = data[first - 1 - offset];
+  const rightRing = data[last + 1 + offset];
+  if (leftRing > ringLimit || rightRing > ringLimit) return 0;
   const quietLimit = white * MIN_QUIET_LEVEL;
   if (data[first + offset] < quietLimit || data[last - offset] < quietLimit) return 0;
   const visibility = getModuleVisibility(length);
-  const darkest = white * MIN_BLURRED_LEVEL * (1 - visibility) - NOISE_ALLOWANCE;
+  // Blur leaves a QR lighter than the ring, whereas text has the same ink inside and outside.
+  const ring = leftRing < rightRing ? leftRing : rightRing;
+  const darkest = visibility < MAX_BLURRED_VISIBILITY ? ring + NOISE_ALLOWANCE / 2 : 0;
   const brightest = white + NOISE_ALLOWANCE;
   const step = (length * INTERIOR_SHARE) / (INTERIOR_SAMPLE_COUNT - 1);
   let position = first + (length * (1 - INTERIOR_SHARE)) / 2;

@@ -37,7 +37,7 @@ const MAX_CENTERED_STEP_COUNT = 22;
 const MIN_HEIGHT_PER_LENGTH = 0.75;
 
 // Levels and scores are shares of the quiet zone's luma.
-const MAX_LEVEL = 1.13;
+const MAX_LEVEL = 1.1;
 const NOISE_ALLOWANCE = 8;
 /** How far three adjacent samples of a QR may fall below its mean. */
 const BLURRED_QR_DIP = 0.3;
@@ -58,8 +58,8 @@ const QR_LEVEL_WEIGHT = 1.4;
 const CONCLUSIVE_SCORE = 0.42;
 /** One ray may pass through a gap in the ring, so only sums of rays face a high threshold. */
 const MIN_RAY_SCORE = 0.07;
-const MIN_SCORE_PER_AXIS = 0.3;
-const MIN_TOTAL_SCORE = 1.4;
+const MIN_SCORE_PER_AXIS = 0.34;
+const MIN_TOTAL_SCORE = 1.6;
 const ASYMMETRY_WEIGHT = 0.6;
 
 const WORK = { ray: 20, sample: 6 };

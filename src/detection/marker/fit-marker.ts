@@ -17,11 +17,14 @@ export interface Marker {
 
 /** The ring's edge keeps 0.4 at the limit of range. */
 const MIN_CONTRAST = 0.3;
+/** A label's error falls at each step until it is small; that of printed text does not. */
+const MAX_ERROR_RATIO = 0.85;
+const MAX_RESIDUAL_ERROR = 0.018;
 
-/** Each pass repeats until its error is `settledError`, and fails if it stays above `maxError`. */
+/** Each pass repeats until its error is `settledError`, and fails when it exceeds `maxError`. */
 const SCHEDULE = [
-  { pass: COARSE_PASS, maxStepCount: 2, settledError: 0.035, maxError: 0.055 },
-  { pass: FINE_PASS, maxStepCount: 4, settledError: 0.012, maxError: 0.035 },
+  { pass: COARSE_PASS, maxStepCount: 2, settledError: 0.05, maxError: 0.09 },
+  { pass: FINE_PASS, maxStepCount: 4, settledError: 0.012, maxError: 0.028 },
 ];
 
 function alignWarp(frame: LumaFrame, estimate: Warp, budget: WorkBudget): Warp | null {
@@ -30,10 +33,11 @@ function alignWarp(frame: LumaFrame, estimate: Warp, budget: WorkBudget): Warp |
     let error = Infinity;
     for (let step = 0; step < maxStepCount && error > settledError; step++) {
       const alignment = alignRing(frame, warp, pass, budget);
-      if (alignment.contrast < MIN_CONTRAST) return null;
+      const hasStalled = alignment.error > Math.max(MAX_RESIDUAL_ERROR, error * MAX_ERROR_RATIO);
+      if (alignment.contrast < MIN_CONTRAST || alignment.error > maxError || hasStalled)
+        return null;
       ({ warp, error } = alignment);
     }
-    if (error > maxError) return null;
   }
   return warp;
 }

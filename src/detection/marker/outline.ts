@@ -43,7 +43,7 @@ const DARK_QR_WEIGHT = 1.5;
 /** The ring's inner edge lies this many steps beyond the quiet zone's outer sample. */
 const EDGE_OFFSET = 0.3;
 /** Four sides of a label score about 0.3 each, and less when blurred. */
-const MIN_OUTLINE_SCORE = 0.2;
+const MIN_OUTLINE_SCORE = 0.35;
 
 const OUTLINE_WORK = 5000;
 
