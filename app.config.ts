@@ -1,4 +1,3 @@
-// oxlint-disable-next-line import/no-unassigned-import -- Expo compiles only this file; tsx compiles its imports.
 import "tsx/cjs";
 import { parseAppVariant } from "./config/app-identity";
 import { createAppConfig } from "./config/create-app-config";

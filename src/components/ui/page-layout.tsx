@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { SPACING } from "@/styles/themes";
@@ -9,14 +9,8 @@ import { useIsLargeText } from "@/styles/use-large-text";
 interface ScrollSlots {
   header: ReactNode;
   footer: ReactNode;
-  contentContainerStyle: typeof CONTENT_CONTAINER_STYLE;
+  contentContainerStyle: ViewStyle;
 }
-
-const CONTENT_CONTAINER_STYLE = {
-  flexGrow: 1,
-  paddingHorizontal: SPACING.lg,
-  paddingBottom: SPACING.xl as number,
-};
 
 interface PageLayoutProps {
   topBar?: ReactNode;
@@ -48,7 +42,7 @@ export function PageLayout(props: PageLayoutProps) {
         {renderScrollContainer({
           header: isLargeText && topBar,
           footer: isLargeText && footer ? <View style={styles.inlineFooter}>{footer}</View> : null,
-          contentContainerStyle: { ...CONTENT_CONTAINER_STYLE, paddingBottom },
+          contentContainerStyle: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom },
         })}
         {hasFixedFooter && <View style={styles.fixedFooter(insets.bottom)}>{footer}</View>}
       </KeyboardAvoidingView>
