@@ -8,15 +8,15 @@ import { toObservation, type Track } from "./track";
 import { createTracker } from "./tracker";
 import { spendPart, type WorkBudget } from "./work-budget";
 
-/** About 30 ms on Hermes, whatever the frame's size. */
-const FRAME_WORK = 850_000;
-const MAX_FOLLOW_WORK = 500_000;
+/** About 22 ms on Hermes, whatever the frame's size. */
+const FRAME_WORK = 540_000;
+const MAX_FOLLOW_WORK = 350_000;
 /** A decoding attempt runs to its end once started, and takes about this much. */
 const DECODE_WORK = 200_000;
 /** Any positive budget starts one attempt, so decoding goes on however many codes are followed. */
 const MIN_DECODE_BUDGET = 1;
 /** Searching goes on too, however many codes wait to be decoded. */
-const MIN_SEARCH_WORK = 200_000;
+const MIN_SEARCH_WORK = 170_000;
 /** The marker search needs far more rows, because it finds codes at a quarter of the size. */
 const MARKER_SEARCH_SHARE = 0.75;
 
@@ -67,7 +67,7 @@ export function createDetector(): Detector {
 
   function findNewTracks(frame: LumaFrame, budget: WorkBudget): Track[] {
     const known = tracker.getVisibleTracks();
-    const work = Math.max(MIN_SEARCH_WORK, budget.remaining - DECODE_WORK);
+    const work = Math.max(MIN_SEARCH_WORK, budget.remaining);
     spendPart(budget, work * MARKER_SEARCH_SHARE, (part) => searchMarkers(frame, part));
     spendPart(budget, work * (1 - MARKER_SEARCH_SHARE), (part) => searchPlainQrs(frame, part));
     return tracker.getVisibleTracks().filter((track) => !known.includes(track));
@@ -79,6 +79,7 @@ export function createDetector(): Detector {
     const readBudget = budget.remaining - MIN_SEARCH_WORK - DECODE_WORK;
     spendPart(budget, readBudget, (part) => readKnownTracks(frame, part));
     const newTracks = findNewTracks(frame, budget);
+    // Work remains only when the searches covered the whole frame. Otherwise reading starts in the next.
     spendPart(budget, budget.remaining - DECODE_WORK / 2, (part) =>
       readTracks(frame, newTracks, part),
     );

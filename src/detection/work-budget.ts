@@ -1,6 +1,6 @@
 /**
  * Work that the current frame may still use. Stages subtract what they use, so results do not
- * depend on a clock. One unit is one pixel of a plain row scan, about 30 ns on Hermes.
+ * depend on a clock. One unit is one pixel of a plain row scan, about 40 ns on Hermes.
  */
 export interface WorkBudget {
   remaining: number;
