@@ -6,6 +6,7 @@ import { WIDTH_CLASSES_MM, type WidthClassMm } from "@/label-format/codebook";
 import { createLabel } from "@/label-format/label";
 import { createLabelPayload } from "@/label-format/label-payload";
 import { createLabelSvg } from "@/label-format/label-svg";
+import { runCommand } from "./support/run-command";
 
 interface Options {
   url: string;
@@ -56,4 +57,4 @@ const command = new Command("generate:label")
   .requiredOption("--output-file <file>", "SVG file to write", parseOutputFile)
   .action(generateLabel);
 
-command.parseAsync().catch((error: Error) => command.error(`error: ${error.message}`));
+runCommand(command);

@@ -1,5 +1,6 @@
 import { Command, Option } from "commander";
 import { ENGINES, scanPath, type Engine } from "./images/scan-path";
+import { runCommand } from "./support/run-command";
 
 async function scanPaths(paths: string[], { engine }: { engine: Engine }) {
   for (const path of paths) {
@@ -12,9 +13,10 @@ async function scanPaths(paths: string[], { engine }: { engine: Engine }) {
   }
 }
 
-void new Command("scan:images")
+const command = new Command("scan:images")
   .description("Run the app's detector and payload parser, and print one JSON line for each path.")
   .argument("<path...>", "a PNG or JPEG (shown for 8 frames), or a directory of frames")
   .addOption(new Option("--engine <name>", "JavaScript engine").choices(ENGINES).default("node"))
-  .action(scanPaths)
-  .parseAsync();
+  .action(scanPaths);
+
+runCommand(command);

@@ -2,6 +2,7 @@ import { stat } from "node:fs/promises";
 import path from "node:path";
 import type { LumaFrame } from "@/detection/detector";
 import { MAX_BINARY_INPUT_BYTES, runOnHermes } from "../hermes/run-on-hermes";
+import { getErrorMessage } from "../support/error-message";
 import { listImagePaths, loadLumaFrame } from "./load-image";
 import { createFrameScanner, scanFrames, type FrameReport } from "./scan-frames";
 
@@ -17,10 +18,6 @@ export interface PathReport {
 
 /** A single image is shown this many times, as a phone held still would see it. */
 const STILL_FRAME_COUNT = 8;
-
-function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message.split("\n")[0] : String(error);
-}
 
 async function loadFrame(imagePath: string): Promise<LumaFrame> {
   try {
