@@ -18,7 +18,7 @@ export function selectSystemLanguage(localeTags: readonly string[]): Language {
   return localeTags.map(findLanguage).find((language) => language !== null) ?? "en";
 }
 
-/** Returns the app language of an i18next instance, whose `language` is typed as any string. */
+/** Returns the app language of an i18next instance, whose `language` has the type `string`. */
 export function getAppLanguage(i18n: { language: string }): Language {
   return selectSystemLanguage([i18n.language]);
 }
