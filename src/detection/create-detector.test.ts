@@ -41,6 +41,11 @@ describe("createDetector", () => {
     });
   });
 
+  it.each([0, 45, 90])("finds a label tilted by 55° about an axis at %i°", (packRollDegrees) => {
+    const frame = renderLabels(placeLabel(37, { yawDegrees: 55, packRollDegrees }));
+    expect(detectSteadily(createDetector(), frame)).toMatchObject([{ category: "food" }]);
+  });
+
   it("reads every category and width class from a QR that is 18 px wide", () => {
     CODEWORDS.forEach(({ category, widthMm, linkPattern }, index) => {
       const placed = placeLabel(18, {

@@ -76,7 +76,8 @@ export function createDetector(): Detector {
   function detect(frame: LumaFrame): FrameObservation {
     const budget = { remaining: FRAME_WORK };
     spendPart(budget, MAX_FOLLOW_WORK, (part) => tracker.follow(frame, part));
-    const readBudget = budget.remaining - MIN_SEARCH_WORK - DECODE_WORK;
+    // The reserve covers an attempt's overshoot, and still lets a failed one try the frame average.
+    const readBudget = budget.remaining - MIN_SEARCH_WORK - DECODE_WORK / 2;
     spendPart(budget, readBudget, (part) => readKnownTracks(frame, part));
     const newTracks = findNewTracks(frame, budget);
     // Work remains only when the searches covered the whole frame. Otherwise reading starts in the next.

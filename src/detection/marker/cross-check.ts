@@ -34,7 +34,8 @@ const STEPS_PER_CHORD = 20;
 /** A chord near a corner is shorter than the label is high. */
 const MAX_VERTICAL_STEP_COUNT = 36;
 const MAX_CENTERED_STEP_COUNT = 22;
-const MIN_HEIGHT_PER_LENGTH = 0.75;
+/** A tilt of 55° leaves 0.57. It can lie along either axis, since buffers are in sensor orientation. */
+const MIN_HEIGHT_PER_LENGTH = 0.5;
 
 // Levels and scores are shares of the quiet zone's luma.
 const MAX_LEVEL = 1.1;
